@@ -6,7 +6,7 @@ const STACK_FRAME_PATTERN = /^\s+at /;
 const isIdentifier = (value) => typeof value === 'string' && IDENTIFIER_PATTERN.test(value);
 
 function extractStackFrames(error) {
-  if (!(error instanceof Error) || typeof error.stack !== 'string') return [];
+  if (typeof error.stack !== 'string') return [];
   // The stack starts with the message, whose lines can look like frames.
   const headerLineCount = String(error.message).split('\n').length;
   return error.stack
@@ -16,13 +16,14 @@ function extractStackFrames(error) {
 }
 
 /**
- * Returns a new error with only the name, code, HTTP status and stack frames of `error`. The message
+ * Returns a new error with only the name, code, HTTP status and stack frames. The message
  * is dropped because it can quote a name, an email or a token, and so is an axios error's request.
  */
-function redactError(error) {
-  const name = isIdentifier(error?.name) ? error.name : 'Error';
-  const code = isIdentifier(error?.code) && error.code;
-  const status = Number.isInteger(error?.status) && `HTTP ${error.status}`;
+function redactError(thrownValue) {
+  const error = thrownValue instanceof Error ? thrownValue : new Error();
+  const name = isIdentifier(error.name) ? error.name : 'Error';
+  const code = isIdentifier(error.code) && error.code;
+  const status = Number.isInteger(error.status) && `HTTP ${error.status}`;
   const redacted = new Error([name, code, status].filter(Boolean).join(' '));
   redacted.stack = [`Error: ${redacted.message}`, ...extractStackFrames(error)].join('\n');
   return redacted;
