@@ -68,7 +68,8 @@ const createPlugins = (resolvePath) => [
       microphonePermission: false,
     },
   ],
-  ['expo-localization', { supportsRTL: true, supportedLocales: Object.keys(SYSTEM_TEXTS) }],
+  // supportsRTL and forcesRTL stay unset: they would overwrite the in-app direction at every launch.
+  ['expo-localization', { supportedLocales: Object.keys(SYSTEM_TEXTS) }],
   [
     'expo-notifications',
     { icon: resolvePath('assets/notification-icon.png'), color: COLORS.accentText },

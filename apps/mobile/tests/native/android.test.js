@@ -129,6 +129,12 @@ test('the app supports English and right-to-left Arabic', () => {
   assert.equal(appManifest.application[0].$['android:supportsRtl'], 'true');
 });
 
+test('expo-localization leaves the layout direction to the app', () => {
+  const strings = project.readText('android/app/src/main/res/values/strings.xml');
+
+  assert.doesNotMatch(strings, /ExpoLocalization_\w+RTL/);
+});
+
 test('the launcher icon has a monochrome layer', () => {
   const icon = project.readText('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml');
 

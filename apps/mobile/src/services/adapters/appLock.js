@@ -23,7 +23,7 @@ export const APP_LOCK_MODULE_NAME = 'AppLock';
  * @property {string} shieldTitle
  * @property {string} shieldMessage
  * @property {string} closeButton
- * @property {string} openButton Android only: an iOS shield cannot open Sahar.
+ * @property {string} openButton Android only; the iOS shield has just the close button.
  * @property {string} notificationTitle Android only; also names the notification channel.
  * @property {string} notificationMessage Android only; shown for as long as the lock is enabled.
  *
