@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+import { Sun } from './Sun';
+import { Text } from './Text';
+
+/** Explains a state that has no content. Its children are the actions that lead on from it. */
+export function EmptyState({ icon, title, message, children }) {
+  return (
+    <View style={styles.state}>
+      <Sun icon={icon} />
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+  message: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import { useController } from 'react-hook-form';
+
+import { TextField } from './TextField';
+
+/** A TextField that is bound to a react-hook-form field. */
+export function FormField({ control, name, rules, ...fieldProps }) {
+  const { field, fieldState } = useController({ control, name, rules });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

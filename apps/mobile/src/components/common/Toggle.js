@@ -1,0 +1,17 @@
+import { Switch } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+
+/** The platform's switch in Sahar's colours. `label` is what a screen reader speaks. */
+export function Toggle({ label, ...switchProps }) {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      hitSlop={10}
+      trackColor={{ false: colors.outline, true: colors.switchOn }}
+      thumbColor={colors.switchThumb}
+      {...switchProps}
+    />
+  );
+}
