@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { TimePicker } from './src/components/common/TimePicker';
+import { appState } from './src/services/adapters/appState';
+import { device } from './src/services/adapters/device';
+import { haptics } from './src/services/adapters/haptics';
+import { layoutDirection } from './src/services/adapters/layoutDirection';
+import { links } from './src/services/adapters/links';
+import { createNetwork } from './src/services/adapters/network';
+import { notifications } from './src/services/adapters/notifications';
+import { secureStorage } from './src/services/adapters/secureStorage';
+import { sharing } from './src/services/adapters/sharing';
+
+/** Returns the real adapters that need no account with a vendor and no custom native module. */
+export function createPhoneAdapters() {
+  return {
+    appState,
+    clock: { now: () => Date.now() },
+    createUuid: randomUUID,
+    device,
+    haptics,
+    layoutDirection,
+    links,
+    network: createNetwork(),
+    notifications,
+    secureStorage,
+    sharing,
+    storage: AsyncStorage,
+    TimePicker,
+  };
+}

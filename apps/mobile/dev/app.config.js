@@ -1,0 +1,3 @@
+const { createSharedConfig } = require('../config/createSharedConfig');
+
+module.exports = ({ projectRoot }) => createSharedConfig(projectRoot);

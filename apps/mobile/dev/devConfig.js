@@ -1,0 +1,12 @@
+import Constants from 'expo-constants';
+
+// On a phone, the API runs on the computer that serves the bundle.
+const host = Constants.expoConfig.hostUri?.split(':')[0] ?? '127.0.0.1';
+const port = process.env.EXPO_PUBLIC_API_PORT ?? '8080';
+
+/** End-to-end tests set `saharDevConfig` before the bundle loads, to use their own server. */
+export const devConfig = {
+  apiUrl: `http://${host}:${port}`,
+  isPanelVisible: true,
+  ...globalThis.saharDevConfig,
+};

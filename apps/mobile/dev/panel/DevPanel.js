@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
+
+import { ClockSection } from './ClockSection';
+import { LoginSection } from './LoginSection';
+import { NetworkSection } from './NetworkSection';
+import { PanelButton } from './PanelParts';
+
+const SECTIONS = [LoginSection, ClockSection, NetworkSection];
+
+/** A tab at the screen's edge that opens the controls of the stand-ins. */
+export function DevPanel({ services, controls }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closePanel = () => setIsOpen(false);
+
+  if (!isOpen) {
+    return (
+      <Pressable role="button" hitSlop={8} onPress={() => setIsOpen(true)} style={styles.tab}>
+        <Text style={styles.tabText}>DEV</Text>
+      </Pressable>
+    );
+  }
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <PanelButton label="Close the dev panel" onPress={closePanel} />
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} services={services} controls={controls} onClose={closePanel} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { position: 'absolute', end: 0, top: '20%', padding: 6, backgroundColor: '#1C1C1ECC' },
+  tabText: { color: '#FFFFFF', fontSize: 10, fontWeight: '700' },
+  panel: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    end: 0,
+    width: '88%',
+    maxWidth: 380,
+    backgroundColor: '#1C1C1E',
+  },
+  content: { gap: 16, padding: 16, paddingVertical: 56 },
+});

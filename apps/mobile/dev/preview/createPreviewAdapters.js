@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createFakeHaptics } from './fakeHaptics';
+import { createFakeLinks } from './fakeLinks';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakeSharing } from './fakeSharing';
+import { PreviewTimePicker } from './PreviewTimePicker';
+
+/** Returns stand-ins for the adapters that a browser lacks. */
+export function createPreviewAdapters() {
+  return {
+    haptics: createFakeHaptics(),
+    links: createFakeLinks(),
+    notifications: createFakeNotifications(),
+    secureStorage: AsyncStorage,
+    sharing: createFakeSharing(),
+    TimePicker: PreviewTimePicker,
+  };
+}

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { createPhoneAdapters } from './createPhoneAdapters';
+import { App } from './src/App';
+import { createCrashReports } from './src/services/adapters/crashReports';
+import { createServices } from './src/services/createServices';
+
+preventAutoHideAsync();
+
+const services = createServices({
+  ...createPhoneAdapters(),
+  apiUrl: Constants.expoConfig.extra.apiUrl,
+  crashReports: createCrashReports(),
+});
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useJourney } from '../../hooks/useJourney';
+import { Text } from '../common';
+
+function selectStatus({ hasPendingTaps, syncProblem, isCompleted }) {
+  if (hasPendingTaps && (syncProblem === 'offline' || syncProblem === 'server')) return 'saved';
+  return isCompleted ? 'completed' : 'counting';
+}
+
+/** The quiet line under the counter. It says so when taps are waiting to be uploaded. */
+export function CounterStatus() {
+  const { t } = useTranslation();
+  const status = useJourney(selectStatus);
+  return (
+    <Text variant="label" color="textSecondary" isCentered style={styles.status}>
+      {t(`home.status.${status}`)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, flexBasis: 96 },
+});

@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Text } from '../components/common';
+import { useTheme } from '../context/ThemeContext';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { radii, spacing } from '../styles';
+
+const Tab = createBottomTabNavigator();
+const TAB_BAR_HEIGHT = 60;
+
+function createTabOptions(label, icon) {
+  const getColor = (isFocused) => (isFocused ? 'accent' : 'textSecondary');
+  return {
+    title: label,
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={getColor(focused)} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant={focused ? 'captionStrong' : 'caption'}
+        color={getColor(focused)}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {label}
+      </Text>
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarStyle: [
+      styles.tabBar,
+      { height: TAB_BAR_HEIGHT + insets.bottom, boxShadow: colors.cardShadow },
+    ],
+  };
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions(t('tabs.home'), 'sunny')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: {
+    paddingTop: spacing.xxs,
+    borderTopWidth: 0,
+    borderTopStartRadius: radii.tabBar,
+    borderTopEndRadius: radii.tabBar,
+    elevation: 0,
+  },
+});

@@ -1,0 +1,2 @@
+/** Screens draw their own header, on the gradient. */
+export const STACK_SCREEN_OPTIONS = { headerShown: false };
