@@ -30,7 +30,7 @@ CREATE TABLE sign_in_codes (
 
 -- key is a SHA-256 digest, so the table holds no address and no user id.
 CREATE TABLE rate_limits (
-    key        bytea PRIMARY KEY,
+    key        text PRIMARY KEY,
     hit_count  integer NOT NULL,
     expires_at timestamptz NOT NULL
 );

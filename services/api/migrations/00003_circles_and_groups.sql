@@ -56,6 +56,11 @@ CREATE TABLE group_removals (
 );
 CREATE INDEX ON group_removals (user_id);
 
+-- Bucket keys that await deletion, so that an outage of the bucket or Redis leaves no photo behind.
+CREATE TABLE discarded_photos (
+    key text PRIMARY KEY
+);
+
 CREATE TABLE nudges (
     id             uuid PRIMARY KEY,
     from_user_id   uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -63,6 +68,7 @@ CREATE TABLE nudges (
     group_id       uuid REFERENCES groups ON DELETE SET NULL,
     recipient_date date NOT NULL,
     is_seen        boolean NOT NULL,
+    is_pushed      boolean NOT NULL DEFAULT false,
     sent_at        timestamptz NOT NULL,
     UNIQUE (from_user_id, recipient_date, to_user_id)
 );
@@ -79,5 +85,5 @@ CREATE TABLE group_nudges (
 CREATE INDEX ON group_nudges (user_id);
 
 -- +goose Down
-DROP TABLE group_nudges, nudges, group_removals, group_members, groups, blocks, friend_requests,
-    friendships;
+DROP TABLE group_nudges, nudges, discarded_photos, group_removals, group_members, groups, blocks,
+    friend_requests, friendships;

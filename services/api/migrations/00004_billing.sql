@@ -6,6 +6,7 @@ CREATE TABLE purchases (
     expires_at       timestamptz NOT NULL,
     product_id       text NOT NULL,
     in_trial         boolean NOT NULL,
+    signed_at        timestamptz NOT NULL,
     is_reminder_sent boolean NOT NULL DEFAULT false,
     PRIMARY KEY (subscription_id, purchased_at)
 );

@@ -20,6 +20,11 @@ type Calendar struct {
 	Changes     []ZoneChange `json:"changes,omitempty"`
 }
 
+// GetEarliestToday returns a lower bound of every user's date at now.
+func GetEarliestToday(now time.Time) Date {
+	return DateOf(now.UTC()) - 1
+}
+
 // SplitChanges separates the changes that have taken effect at now from the pending ones.
 func (c Calendar) SplitChanges(now time.Time) (effective, pending []ZoneChange) {
 	index := len(c.Changes)

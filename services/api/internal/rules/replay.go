@@ -72,6 +72,11 @@ type Period struct {
 	EndsAt   time.Time `json:"endsAt"`
 }
 
+// Equal reports whether both periods cover the same instants.
+func (p Period) Equal(other Period) bool {
+	return p.StartsAt.Equal(other.StartsAt) && p.EndsAt.Equal(other.EndsAt)
+}
+
 // ComputeFreezeLimit returns how many freezes a user with periods may hold at instant.
 func ComputeFreezeLimit(periods []Period, instant time.Time) int {
 	isPremium := slices.ContainsFunc(periods, func(period Period) bool {
