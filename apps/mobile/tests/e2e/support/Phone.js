@@ -44,6 +44,10 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true });
   }
 
+  getLabelled(label) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
   getField(label) {
     return this.page.getByRole('textbox', { name: label }).filter({ visible: true });
   }
