@@ -7,9 +7,9 @@ import { REPOSITORY_DIRECTORY } from '../support/devServer';
 
 const LANGUAGES = ['en', 'ar'];
 const COLOR_SCHEMES = ['light', 'dark'];
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 360, height: 640 },
+const DISPLAYS = [
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ];
 const ACCESSIBILITY_RULES = [
   'aria-command-name',
@@ -29,27 +29,27 @@ async function findAccessibilityViolations(page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-/** Waits for the frames in which a new size or colour scheme is laid out. */
-function waitForLayout(page) {
-  return page.evaluate(async () => {
-    for (let frame = 0; frame < 4; frame += 1) await new Promise(requestAnimationFrame);
+/** Applies a display's size and system bars, and waits for the frames that lay them out. */
+async function emulateDisplay(page, devTools, { width, height, insets }) {
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 10; frame += 1) await new Promise(requestAnimationFrame);
   });
 }
 
-async function captureVariants(page, name, language) {
+async function captureVariants(page, devTools, name, language) {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      await waitForLayout(page);
-      const fileName = `${name}.${language}.${colorScheme}.${viewport.width}.png`;
+    for (const display of DISPLAYS) {
+      await emulateDisplay(page, devTools, display);
+      const fileName = `${name}.${language}.${colorScheme}.${display.width}.png`;
       const filePath = path.join(REPOSITORY_DIRECTORY, 'screenshots', fileName);
       await page.screenshot({ path: filePath, animations: 'disabled' });
     }
     expect.soft(await findAccessibilityViolations(page), `${name} ${colorScheme}`).toEqual([]);
   }
-  await page.setViewportSize(VIEWPORTS[0]);
-  await waitForLayout(page);
+  await emulateDisplay(page, devTools, DISPLAYS[0]);
 }
 
 /**
@@ -62,7 +62,8 @@ export function defineScenes(title, walkThrough) {
       test.use({ locale: language });
       test(title, async ({ phone, server, openPhone }) => {
         test.slow();
-        const capture = (name) => captureVariants(phone.page, name, language);
+        const devTools = await phone.page.context().newCDPSession(phone.page);
+        const capture = (name) => captureVariants(phone.page, devTools, name, language);
         await walkThrough({ phone, server, openPhone, capture });
       });
     });

@@ -38,6 +38,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: colors[background] },
+        variant === 'card' && { boxShadow: colors.cardShadow },
         style,
       ]}
       {...touchableProps}

@@ -2,7 +2,7 @@ import { PHRASE_FONT_FAMILY } from '../../styles';
 import { Text } from './Text';
 
 // Vowel marks reach far above and below Amiri's letters, and Android clips at the line's edge.
-const LINE_HEIGHT_RATIO = 1.9;
+const LINE_HEIGHT_RATIO = 2.05;
 
 /** A phrase's Arabic text. */
 export function PhraseText({ phrase, fontSize, style, ...textProps }) {

@@ -49,7 +49,7 @@ export class Phone {
   }
 
   getField(label) {
-    return this.page.getByRole('textbox', { name: label }).filter({ visible: true });
+    return this.getLabelled(label).and(this.page.locator('input, textarea'));
   }
 
   /** @param {'home'|'journey'|'circle'|'groups'|'settings'} tab */
