@@ -72,6 +72,20 @@ test('the receiver listens for boot and package replacement', () => {
   ]);
 });
 
+test('the manifest makes the packages that ProtectedApps queries visible', () => {
+  const actions = moduleManifest.queries[0].intent.map((intent) => getName(intent.action[0]));
+
+  assert.deepEqual(
+    new Set(actions),
+    new Set([
+      'android.intent.action.DIAL',
+      'android.intent.action.MAIN',
+      'android.intent.action.SHOW_ALARMS',
+      'android.view.InputMethod',
+    ]),
+  );
+});
+
 test('every component in the module manifest has a class', () => {
   const { service, receiver } = moduleManifest.application[0];
 
