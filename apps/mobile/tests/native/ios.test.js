@@ -66,6 +66,14 @@ for (const [targetName, directory, extensionPoint] of EXTENSIONS) {
     assert.deepEqual(listComments(target.fileSystemSynchronizedGroups), [directory, '_shared']);
   });
 
+  test(`${targetName} declares the App Group defaults in its own privacy manifest`, () => {
+    const manifest = readPlist(`${TARGETS_DIRECTORY}/${directory}/PrivacyInfo.xcprivacy`);
+    const [entry] = manifest.NSPrivacyAccessedAPITypes;
+
+    assert.equal(entry.NSPrivacyAccessedAPIType, 'NSPrivacyAccessedAPICategoryUserDefaults');
+    assert.deepEqual(entry.NSPrivacyAccessedAPITypeReasons, ['1C8F.1']);
+  });
+
   test(`${targetName} is embedded in the app`, () => {
     const phases = Object.values(readXcodeProject().hash.project.objects.PBXCopyFilesBuildPhase);
     const embeddedFiles = listComments(phases.flatMap((phase) => phase.files ?? []));
