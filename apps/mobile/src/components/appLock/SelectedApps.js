@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ListCard, ListRow } from '../common';
+
+/** Android lists its apps and adds one at a time. iOS reveals only a count, and edits them all. */
+export function SelectedApps({ selection: { count, apps }, onPick, onRemove }) {
+  const { t } = useTranslation();
+  const isOpaque = count > apps.length;
+  const addLabel = t(count === 0 ? 'appLock.chooseApps' : 'appLock.addApp');
+
+  return (
+    <ListCard title={t('appLock.appsTitle')}>
+      {apps.map(({ id, label }) => (
+        <ListRow
+          key={id}
+          icon="apps-outline"
+          title={label}
+          trailing={
+            <IconButton
+              icon="close"
+              label={t('appLock.removeApp', { name: label })}
+              onPress={() => onRemove(id)}
+            />
+          }
+        />
+      ))}
+      <ListRow
+        icon={isOpaque ? 'apps-outline' : 'add'}
+        title={isOpaque ? t('appLock.changeApps') : addLabel}
+        caption={isOpaque && t('appLock.selectedCount', { count })}
+        onPress={onPick}
+      />
+    </ListCard>
+  );
+}
