@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
   sky: { flexGrow: 3, justifyContent: 'center', overflow: 'hidden' },
-  text: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
-  footer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  text: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  footer: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });
