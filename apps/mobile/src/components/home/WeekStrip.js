@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addDays } from '../../domain/calendar';
+import { listLatestDays } from '../../domain/days';
 import { useFormat } from '../../hooks/useFormat';
 import { useJourney } from '../../hooks/useJourney';
 import { spacing } from '../../styles';
@@ -19,15 +19,7 @@ export function WeekStrip() {
   const journeyDay = useJourney((journey) => journey.journeyDay);
   const isCompleted = useJourney((journey) => journey.isCompleted);
 
-  const days = recentDays.slice(1 - DAY_COUNT);
-  days.push({ date: today, journeyDay, status: isCompleted ? 'completed' : 'pending' });
-  for (let offset = 1; days.length < DAY_COUNT; offset += 1) {
-    days.push({
-      date: addDays(today, offset),
-      journeyDay: journeyDay + offset,
-      status: 'upcoming',
-    });
-  }
+  const days = listLatestDays({ recentDays, today, journeyDay, isCompleted }, DAY_COUNT);
 
   return (
     <Card style={styles.strip}>
@@ -53,6 +45,6 @@ export function WeekStrip() {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingVertical: 10, paddingHorizontal: spacing.xs },
+  strip: { flexDirection: 'row', paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
   day: { flex: 1, alignItems: 'center', gap: spacing.xxs },
 });

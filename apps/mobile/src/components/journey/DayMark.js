@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { JOURNEY_LENGTH } from '../../domain/goal';
 import { useFormat } from '../../hooks/useFormat';
 import { radii } from '../../styles';
 import { AccentFill, Icon, Text } from '../common';
@@ -11,13 +12,15 @@ const APPEARANCES = {
   missed: { icon: 'remove', color: 'error', background: 'errorTint' },
   pending: { color: 'accent', border: 'accent', borderWidth: 2 },
   upcoming: { color: 'textSecondary', border: 'divider', borderWidth: 1 },
+  unknown: { background: 'divider' },
 };
 
-/** One day's status as a shape and a colour. A day that has not ended shows its number. */
+/** One day's status as a shape and a colour. Up to day 66, a day that has not ended shows its number. */
 export function DayMark({ status, journeyDay, size = 28 }) {
   const { colors } = useTheme();
   const { formatNumber } = useFormat();
   const { icon, color, background, border, borderWidth } = APPEARANCES[status];
+  const isNumbered = journeyDay <= JOURNEY_LENGTH;
   const markStyle = {
     width: size,
     height: size,
@@ -30,7 +33,7 @@ export function DayMark({ status, journeyDay, size = 28 }) {
     <View style={[styles.mark, markStyle]}>
       {status === 'completed' && <AccentFill borderRadius={radii.round} />}
       {icon && <Icon name={icon} color={color} size={size * 0.6} />}
-      {!icon && journeyDay < 100 && (
+      {!icon && color && isNumbered && (
         <Text
           variant={status === 'pending' ? 'captionStrong' : 'caption'}
           color={color}
@@ -39,7 +42,7 @@ export function DayMark({ status, journeyDay, size = 28 }) {
           {formatNumber(journeyDay)}
         </Text>
       )}
-      {status === 'pending' && journeyDay >= 100 && (
+      {status === 'pending' && !isNumbered && (
         <Icon name="sunny" color={color} size={size * 0.55} />
       )}
     </View>
