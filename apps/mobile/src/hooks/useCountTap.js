@@ -4,21 +4,28 @@ import { useServices } from '../context/ServicesContext';
 import { useUser } from '../context/UserContext';
 
 /**
- * Returns a function that adds `amount` to today's count and plays exactly one haptic for it.
- * @param {number} [milestoneInterval] Multiples of this count get the milestone haptic.
+ * Returns a function that adds `amount` to today's count, and plays at most one haptic and one
+ * sound for it.
+ * @param {number} [milestoneInterval] Multiples of this count get the milestone feedback.
  */
 export function useCountTap(milestoneInterval) {
-  const { haptics, preferences } = useServices();
+  const { haptics, sounds, preferences } = useServices();
   const { journey } = useUser();
 
   return useCallback(
     (amount = 1) => {
       const { count, didCompleteGoal } = journey.addCount(amount);
-      if (!preferences.getState().isHapticsEnabled) return;
-      if (didCompleteGoal) haptics.playGoal();
-      else if (milestoneInterval && count % milestoneInterval === 0) haptics.playMilestone();
-      else haptics.playTap();
+
+      function playFeedback(output) {
+        if (didCompleteGoal) output.playGoal();
+        else if (milestoneInterval && count % milestoneInterval === 0) output.playMilestone();
+        else output.playTap();
+      }
+
+      const { isHapticsEnabled, isClickEnabled } = preferences.getState();
+      if (isHapticsEnabled) playFeedback(haptics);
+      if (isClickEnabled) playFeedback(sounds);
     },
-    [journey, haptics, preferences, milestoneInterval],
+    [journey, haptics, sounds, preferences, milestoneInterval],
   );
 }
