@@ -4,6 +4,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { createPhoneAdapters } from './createPhoneAdapters';
 import { App } from './src/App';
+import { createAppLock } from './src/services/adapters/appLock';
+import { unavailableBilling } from './src/services/adapters/billing';
 import { createCrashReports } from './src/services/adapters/crashReports';
 import { createServices } from './src/services/createServices';
 
@@ -12,6 +14,8 @@ preventAutoHideAsync();
 const services = createServices({
   ...createPhoneAdapters(),
   apiUrl: Constants.expoConfig.extra.apiUrl,
+  appLock: createAppLock(),
+  billing: unavailableBilling,
   crashReports: createCrashReports(),
 });
 

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { App } from '../src/App';
 import { useStore } from '../src/hooks/useStore';
+import { FakeSystemScreens } from './appLock/FakeSystemScreens';
 import { devConfig } from './devConfig';
 import { fakeLayoutDirection } from './fakeLayoutDirection';
 import { DevPanel } from './panel/DevPanel';
@@ -27,6 +28,7 @@ export function DevRoot({ services, controls }) {
     <View style={styles.fill}>
       <Frame direction={direction}>
         <App services={services} />
+        <FakeSystemScreens services={services} fakeLock={controls.fakeLock} />
       </Frame>
       {devConfig.isPanelVisible && <DevPanel services={services} controls={controls} />}
     </View>

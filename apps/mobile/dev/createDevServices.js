@@ -1,14 +1,18 @@
-import { isRunningInExpoGo } from 'expo';
+import { isRunningInExpoGo, requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
 import { createPhoneAdapters } from '../createPhoneAdapters';
+import { APP_LOCK_MODULE_NAME, createAppLock } from '../src/services/adapters/appLock';
 import { createServices } from '../src/services/createServices';
+import { createFakeAppLock } from './appLock/fakeAppLock';
 import { createSimulator } from './createSimulator';
 import { createDevSession } from './devApi';
 import { devConfig } from './devConfig';
+import { createFakeBilling } from './fakeBilling';
 import { fakeCrashReports } from './fakeCrashReports';
 import { fakeLayoutDirection } from './fakeLayoutDirection';
 import { createPreviewAdapters } from './preview/createPreviewAdapters';
+import { reinstallApp } from './reinstallApp';
 
 /** Returns the app's services with stand-ins, and the controls that drive those stand-ins. */
 export function createDevServices() {
@@ -22,7 +26,14 @@ export function createDevServices() {
     crashReports: fakeCrashReports,
   };
   const simulator = createSimulator(baseAdapters);
-  const services = createServices({ ...baseAdapters, ...simulator.adapters });
+  const adapters = { ...baseAdapters, ...simulator.adapters };
+  const store = createFakeBilling(adapters, simulator.returnToForeground);
+  const fakeLock = createFakeAppLock(adapters, simulator.returnToForeground);
+  const services = createServices({
+    ...adapters,
+    appLock: requireOptionalNativeModule(APP_LOCK_MODULE_NAME) ? createAppLock() : fakeLock.appLock,
+    billing: store.billing,
+  });
 
   let lastSignInEmail = null;
   services.auth.client.interceptors.request.use((config) => {
@@ -32,9 +43,12 @@ export function createDevServices() {
 
   const controls = {
     simulator,
+    store,
+    fakeLock,
+    reinstall: () => reinstallApp(services),
     getLastSignInEmail: () => lastSignInEmail,
     /** Loads the stand-ins' stored state. The app mounts afterwards. */
-    load: () => simulator.settings.load(),
+    load: () => Promise.all([simulator.settings.load(), store.state.load(), fakeLock.state.load()]),
     signIn: async (email) => services.auth.startSession(await createDevSession({ email })),
   };
   return { services, controls };

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 
+import { AppLockSection } from './AppLockSection';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { NetworkSection } from './NetworkSection';
 import { PanelButton } from './PanelParts';
+import { StoreSection } from './StoreSection';
 
-const SECTIONS = [LoginSection, ClockSection, NetworkSection];
+const SECTIONS = [LoginSection, ClockSection, NetworkSection, StoreSection, AppLockSection];
 
 /** A tab at the screen's edge that opens the controls of the stand-ins. */
 export function DevPanel({ services, controls }) {

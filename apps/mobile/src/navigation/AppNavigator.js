@@ -1,12 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useJourney } from '../hooks/useJourney';
+import { AppLockScreen } from '../screens/appLock/AppLockScreen';
 import { JourneyPendingScreen } from '../screens/home/JourneyPendingScreen';
+import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createNativeStackNavigator();
+// Not a native modal: the action that follows a purchase may open a Sheet while the Paywall closes.
+const PAYWALL_OPTIONS = { animation: 'slide_from_bottom' };
 
 /** The signed-in app. Every screen in it can rely on a loaded journey. */
 export function AppNavigator() {
@@ -17,6 +21,8 @@ export function AppNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="AppLock" component={AppLockScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={PAYWALL_OPTIONS} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { unlockOnSignOut } from './appLock/unlockOnSignOut';
 import { createAuth } from './auth/createAuth';
 import { createPreferences } from './createPreferences';
 
@@ -6,5 +7,11 @@ import { createPreferences } from './createPreferences';
  * long as the app. docs/architecture.md lists the adapters.
  */
 export function createServices(adapters) {
-  return { ...adapters, auth: createAuth(adapters), preferences: createPreferences(adapters) };
+  const services = {
+    ...adapters,
+    auth: createAuth(adapters),
+    preferences: createPreferences(adapters),
+  };
+  unlockOnSignOut(services);
+  return services;
 }

@@ -1,3 +1,5 @@
+import { createLock } from './appLock/createLock';
+import { createSubscription } from './createSubscription';
 import { createUserStorage } from './createUserStorage';
 import { createJourney } from './journey/createJourney';
 
@@ -6,13 +8,18 @@ export function createUserServices(services, userId) {
   const { client } = services.auth;
   const storage = createUserStorage(services, userId);
   const journey = createJourney({ services, client, userId });
+  const subscription = createSubscription({ services, client, storage, journey, userId });
+  const lock = createLock({ services, storage, journey, userId });
+  const runningServices = [journey, subscription, lock];
 
   return {
     userId,
     client,
     storage,
     journey,
-    start: () => journey.start(),
-    stop: () => journey.stop(),
+    subscription,
+    lock,
+    start: () => Promise.all(runningServices.map((service) => service.start())),
+    stop: () => Promise.all(runningServices.map((service) => service.stop())),
   };
 }

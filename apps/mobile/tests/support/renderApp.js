@@ -5,8 +5,10 @@ import { act, render } from '@testing-library/react-native';
 import { createPreviewAdapters } from '../../dev/preview/createPreviewAdapters';
 import { App } from '../../src/App';
 import { TimePicker } from '../../src/components/common/TimePicker';
+import { unavailableBilling } from '../../src/services/adapters/billing';
 import { createServices } from '../../src/services/createServices';
 import { advanceTime, createFakeClock } from './fakeClock';
+import { createFakeNativeLock } from './fakeNativeLock';
 import { createFakeServer } from './fakeServer';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeTransport, settleResponse } from './fakeTransport';
@@ -20,7 +22,9 @@ function createTestAdapters(httpAdapter) {
   return {
     ...createPreviewAdapters(),
     apiUrl: 'https://api.example.com',
+    appLock: createFakeNativeLock(),
     appState: { isActive: () => true, subscribe: subscribeToNothing },
+    billing: unavailableBilling,
     clock: createFakeClock(),
     crashReports: { recordError: jest.fn() },
     createUuid: randomUUID,
