@@ -11,6 +11,7 @@ import { createNetwork } from './src/services/adapters/network';
 import { notifications } from './src/services/adapters/notifications';
 import { secureStorage } from './src/services/adapters/secureStorage';
 import { sharing } from './src/services/adapters/sharing';
+import { createSounds } from './src/services/adapters/sounds';
 
 /** Returns the real adapters that need no account with a vendor and no custom native module. */
 export function createPhoneAdapters() {
@@ -26,6 +27,7 @@ export function createPhoneAdapters() {
     notifications,
     secureStorage,
     sharing,
+    sounds: createSounds(),
     storage: AsyncStorage,
     TimePicker,
   };

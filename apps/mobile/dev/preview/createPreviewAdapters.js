@@ -14,6 +14,8 @@ export function createPreviewAdapters() {
     notifications: createFakeNotifications(),
     secureStorage: AsyncStorage,
     sharing: createFakeSharing(),
+    // Sounds have the interface of haptics.
+    sounds: createFakeHaptics(),
     TimePicker: PreviewTimePicker,
   };
 }

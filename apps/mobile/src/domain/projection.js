@@ -8,7 +8,7 @@ import {
 } from './calendar';
 import { getGoal, getPhase } from './goal';
 import { getFreezeLimit, getPremiumExpiry } from './premium';
-import { replayDay, replayDays } from './replay';
+import { DAYS_PER_FREEZE, replayDay, replayDays } from './replay';
 
 /**
  * @typedef {object} Snapshot The journey as the server last reported it.
@@ -128,5 +128,19 @@ export function projectCount({ day, pastTotals }, count) {
   const { status, totals } = replayDay(pastTotals, { ...day, count });
   const { currentStreak, bestStreak, freezesHeld, totalCount } = totals;
   const isCompleted = status === 'completed';
-  return { count, isCompleted, currentStreak, bestStreak, freezesHeld, totalCount };
+  const didEarnFreeze = freezesHeld > pastTotals.freezesHeld;
+  const daysToNextFreeze =
+    freezesHeld < day.freezeLimit
+      ? DAYS_PER_FREEZE - (totals.consecutiveCount % DAYS_PER_FREEZE)
+      : null;
+  return {
+    count,
+    isCompleted,
+    currentStreak,
+    bestStreak,
+    freezesHeld,
+    didEarnFreeze,
+    daysToNextFreeze,
+    totalCount,
+  };
 }

@@ -14,7 +14,7 @@
  * @property {boolean} isToday
  */
 
-const DAYS_PER_FREEZE = 7;
+export const DAYS_PER_FREEZE = 7;
 
 /** @type {Totals} */
 export const INITIAL_TOTALS = {

@@ -4,6 +4,7 @@ const INTL_LOCALES = { en: 'en-US', ar: 'ar-EG' };
 const DATE_STYLES = {
   weekday: { weekday: 'narrow' },
   short: { day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   full: { weekday: 'long', day: 'numeric', month: 'long' },
 };

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useJourney } from '../hooks/useJourney';
 import { AppLockScreen } from '../screens/appLock/AppLockScreen';
+import { FocusScreen } from '../screens/focus/FocusScreen';
 import { JourneyPendingScreen } from '../screens/home/JourneyPendingScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
@@ -11,6 +12,7 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 const Stack = createNativeStackNavigator();
 // Not a native modal: the action that follows a purchase may open a Sheet while the Paywall closes.
 const PAYWALL_OPTIONS = { animation: 'slide_from_bottom' };
+const FOCUS_OPTIONS = { animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true };
 
 /** The signed-in app. Every screen in it can rely on a loaded journey. */
 export function AppNavigator() {
@@ -23,6 +25,7 @@ export function AppNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AppLock" component={AppLockScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={PAYWALL_OPTIONS} />
+        <Stack.Screen name="Focus" component={FocusScreen} options={FOCUS_OPTIONS} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

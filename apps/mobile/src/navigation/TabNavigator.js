@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '../components/common';
 import { useTheme } from '../context/ThemeContext';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { JourneyScreen } from '../screens/journey/JourneyScreen';
 import { radii, spacing } from '../styles';
 
 const Tab = createBottomTabNavigator();
@@ -51,6 +52,11 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions(t('tabs.home'), 'sunny')}
+      />
+      <Tab.Screen
+        name="Journey"
+        component={JourneyScreen}
+        options={createTabOptions(t('tabs.journey'), 'calendar')}
       />
     </Tab.Navigator>
   );

@@ -1,4 +1,5 @@
 import { createLock } from './appLock/createLock';
+import { createStoredRecord } from './createStoredRecord';
 import { createSubscription } from './createSubscription';
 import { createUserStorage } from './createUserStorage';
 import { createJourney } from './journey/createJourney';
@@ -10,6 +11,7 @@ export function createUserServices(services, userId) {
   const journey = createJourney({ services, client, userId });
   const subscription = createSubscription({ services, client, storage, journey, userId });
   const lock = createLock({ services, storage, journey, userId });
+  const seenMoments = createStoredRecord({ ...services, storage }, 'seenMoments', {});
   const runningServices = [journey, subscription, lock];
 
   return {
@@ -19,7 +21,9 @@ export function createUserServices(services, userId) {
     journey,
     subscription,
     lock,
-    start: () => Promise.all(runningServices.map((service) => service.start())),
+    seenMoments,
+    start: () =>
+      Promise.all([...runningServices.map((service) => service.start()), seenMoments.load()]),
     stop: () => Promise.all(runningServices.map((service) => service.stop())),
   };
 }

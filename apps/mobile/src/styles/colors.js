@@ -61,4 +61,9 @@ export const palettes = {
 };
 
 /** Focus mode is dim in both appearances. */
-export const focusColors = { background: '#0E0B08', text: '#D9B98A', textSecondary: '#9C8B76' };
+export const focusColors = {
+  background: '#0E0B08',
+  text: '#D9B98A',
+  textSecondary: '#9C8B76',
+  track: '#45351F',
+};

@@ -14,6 +14,8 @@ const INITIAL_STATE = {
   currentStreak: 0,
   bestStreak: 0,
   freezesHeld: 0,
+  didEarnFreeze: false,
+  daysToNextFreeze: null,
   totalCount: 0,
   recentDays: [],
   undoAmount: 0,
