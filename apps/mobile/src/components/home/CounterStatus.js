@@ -14,12 +14,18 @@ export function CounterStatus() {
   const { t } = useTranslation();
   const status = useJourney(selectStatus);
   return (
-    <Text variant="label" color="textSecondary" isCentered style={styles.status}>
+    <Text
+      variant="label"
+      color="textSecondary"
+      isCentered
+      maxFontSizeMultiplier={1.3}
+      style={styles.status}
+    >
       {t(`home.status.${status}`)}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexBasis: 96 },
+  status: { flexGrow: 1, flexBasis: 72 },
 });

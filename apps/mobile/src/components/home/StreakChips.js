@@ -1,24 +1,42 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useJourney } from '../../hooks/useJourney';
-import { Chip } from '../common';
+import { sizes } from '../../styles';
+import { Chip, Touchable } from '../common';
+import { StreakSheet } from './StreakSheet';
 
 export function StreakChips() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const streak = useJourney((journey) => journey.currentStreak);
   const freezesHeld = useJourney((journey) => journey.freezesHeld);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const buttonProps = {
+    accessibilityHint: t('streak.hint'),
+    onPress: () => setIsSheetOpen(true),
+    style: styles.button,
+  };
 
   return (
     <>
-      <View accessible role="img" aria-label={t('home.streakLabel', { count: streak })}>
+      <Touchable
+        testID="streak-chip"
+        aria-label={t('home.streakLabel', { count: streak })}
+        {...buttonProps}
+      >
         <Chip icon="flame" label={t('common.dayCount', { count: streak })} background="card" />
-      </View>
-      <View accessible role="img" aria-label={t('home.freezesLabel', { count: freezesHeld })}>
+      </Touchable>
+      <Touchable aria-label={t('home.freezesLabel', { count: freezesHeld })} {...buttonProps}>
         <Chip icon="snow" tone="frozen" label={formatNumber(freezesHeld)} />
-      </View>
+      </Touchable>
+      {isSheetOpen && <StreakSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

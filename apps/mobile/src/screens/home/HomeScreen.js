@@ -2,20 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ScreenBackground, TitleHeader } from '../../components/common';
+import { Button, ScreenBackground, TitleHeader } from '../../components/common';
+import { AddCountButton } from '../../components/home/AddCountButton';
 import { Counter } from '../../components/home/Counter';
 import { CounterStatus } from '../../components/home/CounterStatus';
 import { CurrentPhrase } from '../../components/home/CurrentPhrase';
 import { DayHeading } from '../../components/home/DayHeading';
+import { HomeNotices } from '../../components/home/HomeNotices';
 import { StreakChips } from '../../components/home/StreakChips';
-import { SyncProblemBanner } from '../../components/home/SyncProblemBanner';
 import { TapSurface } from '../../components/home/TapSurface';
 import { UndoButton } from '../../components/home/UndoButton';
 import { WeekStrip } from '../../components/home/WeekStrip';
 import { useCountTap } from '../../hooks/useCountTap';
 import { spacing } from '../../styles';
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const countTap = useCountTap();
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -27,6 +28,7 @@ export function HomeScreen() {
     <ScreenBackground>
       <TitleHeader title={t('common.appName')} titleColor="accent">
         <StreakChips />
+        <AddCountButton />
       </TitleHeader>
       <ScrollView
         scrollEnabled={isOverflowing}
@@ -34,7 +36,6 @@ export function HomeScreen() {
         onContentSizeChange={(width, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}
       >
-        <SyncProblemBanner />
         <TapSurface onTap={countTap} countsOnRelease={isOverflowing} style={styles.tapSurface}>
           <DayHeading />
           <CurrentPhrase />
@@ -45,8 +46,17 @@ export function HomeScreen() {
         <View style={styles.actions}>
           <UndoButton />
           <CounterStatus />
+          <Button
+            isCompact
+            variant="card"
+            icon="moon-outline"
+            label={t('focus.open')}
+            onPress={() => navigation.navigate('Focus')}
+          />
         </View>
-        <WeekStrip />
+        <HomeNotices>
+          <WeekStrip />
+        </HomeNotices>
       </ScrollView>
     </ScreenBackground>
   );

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppLockNotice } from '../../hooks/useAppLockNotice';
+import { useMomentNotice } from '../../hooks/useMomentNotice';
+import { useSyncProblemNotice } from '../../hooks/useSyncProblemNotice';
+import { Notice } from './Notice';
+
+/**
+ * Shows the most important notice, if there is one, over its children. It shares their space, so
+ * a notice that arrives while the user is counting neither covers nor moves the counter.
+ */
+export function HomeNotices({ children }) {
+  const notice = [useSyncProblemNotice(), useAppLockNotice(), useMomentNotice()].find(Boolean);
+
+  return (
+    <View style={styles.stack}>
+      <View style={[styles.layer, notice && styles.covered]}>{children}</View>
+      {notice && (
+        <View style={[styles.layer, styles.topLayer]}>
+          <Notice {...notice} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Unlike absolute positioning, overlapping in a row lets large text in either layer set the height.
+  stack: { flexDirection: 'row' },
+  layer: { width: '100%' },
+  topLayer: { marginStart: '-100%' },
+  covered: { opacity: 0 },
+});
