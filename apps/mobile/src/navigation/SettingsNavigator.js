@@ -1,0 +1,16 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { RemindersScreen } from '../screens/settings/RemindersScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { STACK_SCREEN_OPTIONS } from './screenOptions';
+
+const Stack = createNativeStackNavigator();
+
+export function SettingsNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="SettingsList" component={SettingsScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+    </Stack.Navigator>
+  );
+}
