@@ -12,6 +12,7 @@ import { createFakeBilling } from './fakeBilling';
 import { fakeCrashReports } from './fakeCrashReports';
 import { fakeLayoutDirection } from './fakeLayoutDirection';
 import { createPreviewAdapters } from './preview/createPreviewAdapters';
+import { createFakeNotifications } from './preview/fakeNotifications';
 import { reinstallApp } from './reinstallApp';
 
 /** Returns the app's services with stand-ins, and the controls that drive those stand-ins. */
@@ -27,6 +28,8 @@ export function createDevServices() {
   };
   const simulator = createSimulator(baseAdapters);
   const adapters = { ...baseAdapters, ...simulator.adapters };
+  // This stand-in delivers by the simulator's clock.
+  if (isPreview) adapters.notifications = createFakeNotifications(adapters);
   const store = createFakeBilling(adapters, simulator.returnToForeground);
   const fakeLock = createFakeAppLock(adapters, simulator.returnToForeground);
   const services = createServices({

@@ -5,10 +5,18 @@ import { AppLockSection } from './AppLockSection';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { NetworkSection } from './NetworkSection';
+import { NotificationsSection } from './NotificationsSection';
 import { PanelButton } from './PanelParts';
 import { StoreSection } from './StoreSection';
 
-const SECTIONS = [LoginSection, ClockSection, NetworkSection, StoreSection, AppLockSection];
+const SECTIONS = [
+  LoginSection,
+  ClockSection,
+  NetworkSection,
+  NotificationsSection,
+  StoreSection,
+  AppLockSection,
+];
 
 /** A tab at the screen's edge that opens the controls of the stand-ins. */
 export function DevPanel({ services, controls }) {

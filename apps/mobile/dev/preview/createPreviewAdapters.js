@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakeLinks } from './fakeLinks';
-import { createFakeNotifications } from './fakeNotifications';
 import { createFakeSharing } from './fakeSharing';
 import { PreviewTimePicker } from './PreviewTimePicker';
 
@@ -11,7 +10,6 @@ export function createPreviewAdapters() {
   return {
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
-    notifications: createFakeNotifications(),
     secureStorage: AsyncStorage,
     sharing: createFakeSharing(),
     // Sounds have the interface of haptics.

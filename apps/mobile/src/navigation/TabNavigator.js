@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '../components/common';
 import { useTheme } from '../context/ThemeContext';
+import { useAccountLanguageSync } from '../hooks/useLanguage';
+import { useOpenHomeOnNotificationTap } from '../hooks/useOpenHomeOnNotificationTap';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { JourneyScreen } from '../screens/journey/JourneyScreen';
 import { radii, spacing } from '../styles';
+import { SettingsNavigator } from './SettingsNavigator';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
@@ -37,6 +40,9 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useOpenHomeOnNotificationTap();
+  useAccountLanguageSync();
+
   const screenOptions = {
     headerShown: false,
     tabBarLabelPosition: 'below-icon',
@@ -57,6 +63,11 @@ export function TabNavigator() {
         name="Journey"
         component={JourneyScreen}
         options={createTabOptions(t('tabs.journey'), 'calendar')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsNavigator}
+        options={createTabOptions(t('tabs.settings'), 'settings')}
       />
     </Tab.Navigator>
   );

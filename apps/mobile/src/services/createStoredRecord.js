@@ -8,6 +8,7 @@ import { readRecord, writeRecord } from './records';
 export function createStoredRecord(services, key, defaults) {
   const store = createStore(null);
   const reportError = (error) => void services.crashReports.recordError(error, 'storage.record');
+  let lastWrite = Promise.resolve();
 
   return {
     getState: store.getState,
@@ -18,7 +19,10 @@ export function createStoredRecord(services, key, defaults) {
     },
     async update(changes) {
       store.setState(changes);
-      await writeRecord(services, key, store.getState()).catch(reportError);
+      lastWrite = writeRecord(services, key, store.getState()).catch(reportError);
+      await lastWrite;
     },
+    /** Resolves when the last `update` has been written, or has failed. */
+    waitForWrite: () => lastWrite,
   };
 }

@@ -3,6 +3,7 @@ import { createStoredRecord } from './createStoredRecord';
 import { createSubscription } from './createSubscription';
 import { createUserStorage } from './createUserStorage';
 import { createJourney } from './journey/createJourney';
+import { createReminders } from './reminders/createReminders';
 
 /** Builds the services that live from one user's sign-in to their sign-out. */
 export function createUserServices(services, userId) {
@@ -12,13 +13,15 @@ export function createUserServices(services, userId) {
   const subscription = createSubscription({ services, client, storage, journey, userId });
   const lock = createLock({ services, storage, journey, userId });
   const seenMoments = createStoredRecord({ ...services, storage }, 'seenMoments', {});
-  const runningServices = [journey, subscription, lock];
+  const reminders = createReminders({ services, client, userId, storage, journey });
+  const runningServices = [journey, reminders, subscription, lock];
 
   return {
     userId,
     client,
     storage,
     journey,
+    reminders,
     subscription,
     lock,
     seenMoments,

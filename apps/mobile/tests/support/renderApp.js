@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, render } from '@testing-library/react-native';
 
 import { createPreviewAdapters } from '../../dev/preview/createPreviewAdapters';
+import { createFakeNotifications } from '../../dev/preview/fakeNotifications';
 import { App } from '../../src/App';
 import { TimePicker } from '../../src/components/common/TimePicker';
 import { unavailableBilling } from '../../src/services/adapters/billing';
@@ -19,7 +20,7 @@ const subscribeToNothing = () => () => {};
 export const settleApp = (durationMs = 0) => act(() => advanceTime(durationMs));
 
 function createTestAdapters(httpAdapter) {
-  return {
+  const adapters = {
     ...createPreviewAdapters(),
     apiUrl: 'https://api.example.com',
     appLock: createFakeNativeLock(),
@@ -36,6 +37,7 @@ function createTestAdapters(httpAdapter) {
     storage: createFakeStorage(),
     TimePicker,
   };
+  return { ...adapters, notifications: createFakeNotifications(adapters) };
 }
 
 /**

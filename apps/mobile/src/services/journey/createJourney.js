@@ -145,6 +145,9 @@ export function createJourney({ services, client, userId }) {
     subscribe,
     sync,
 
+    /** Resolves true once every tap is stored, or false if a write failed. */
+    flushWrites: writeQueue.flush,
+
     /** Resolves when storage has been read. The first sync continues in the background. */
     async start() {
       if (isRunning) return;
