@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import { TimePicker } from './src/components/common/TimePicker';
 import { appState } from './src/services/adapters/appState';
@@ -9,6 +10,7 @@ import { layoutDirection } from './src/services/adapters/layoutDirection';
 import { links } from './src/services/adapters/links';
 import { createNetwork } from './src/services/adapters/network';
 import { notifications } from './src/services/adapters/notifications';
+import { photoPicker } from './src/services/adapters/photoPicker';
 import { secureStorage } from './src/services/adapters/secureStorage';
 import { sharing } from './src/services/adapters/sharing';
 import { createSounds } from './src/services/adapters/sounds';
@@ -19,12 +21,15 @@ export function createPhoneAdapters() {
     appState,
     clock: { now: () => Date.now() },
     createUuid: randomUUID,
+    createWebSocket: (url) => new WebSocket(url),
     device,
     haptics,
     layoutDirection,
     links,
     network: createNetwork(),
     notifications,
+    photoPicker,
+    platform: Platform.OS,
     secureStorage,
     sharing,
     sounds: createSounds(),

@@ -7,6 +7,7 @@ import { App } from './src/App';
 import { createAppLock } from './src/services/adapters/appLock';
 import { unavailableBilling } from './src/services/adapters/billing';
 import { createCrashReports } from './src/services/adapters/crashReports';
+import { push } from './src/services/adapters/push';
 import { createServices } from './src/services/createServices';
 
 preventAutoHideAsync();
@@ -17,6 +18,7 @@ const services = createServices({
   appLock: createAppLock(),
   billing: unavailableBilling,
   crashReports: createCrashReports(),
+  push,
 });
 
 registerRootComponent(() => <App services={services} />);

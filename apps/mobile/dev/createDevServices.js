@@ -11,6 +11,7 @@ import { devConfig } from './devConfig';
 import { createFakeBilling } from './fakeBilling';
 import { fakeCrashReports } from './fakeCrashReports';
 import { fakeLayoutDirection } from './fakeLayoutDirection';
+import { createFakePush } from './fakePush';
 import { createPreviewAdapters } from './preview/createPreviewAdapters';
 import { createFakeNotifications } from './preview/fakeNotifications';
 import { reinstallApp } from './reinstallApp';
@@ -36,6 +37,7 @@ export function createDevServices() {
     ...adapters,
     appLock: requireOptionalNativeModule(APP_LOCK_MODULE_NAME) ? createAppLock() : fakeLock.appLock,
     billing: store.billing,
+    push: createFakePush(adapters),
   });
 
   let lastSignInEmail = null;

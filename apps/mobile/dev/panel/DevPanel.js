@@ -7,6 +7,7 @@ import { LoginSection } from './LoginSection';
 import { NetworkSection } from './NetworkSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PanelButton } from './PanelParts';
+import { SocialSection } from './SocialSection';
 import { StoreSection } from './StoreSection';
 
 const SECTIONS = [
@@ -16,6 +17,7 @@ const SECTIONS = [
   NotificationsSection,
   StoreSection,
   AppLockSection,
+  SocialSection,
 ];
 
 /** A tab at the screen's edge that opens the controls of the stand-ins. */

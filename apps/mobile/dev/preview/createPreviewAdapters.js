@@ -10,6 +10,8 @@ export function createPreviewAdapters() {
   return {
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
+    // The API takes push tokens of phones only.
+    platform: 'ios',
     secureStorage: AsyncStorage,
     sharing: createFakeSharing(),
     // Sounds have the interface of haptics.

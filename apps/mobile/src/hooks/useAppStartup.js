@@ -36,7 +36,7 @@ function useAppliedLanguage({ preferences, device, layoutDirection, appState, cr
 
 /** Loads what the first screen needs, all of it from the phone. Returns whether that is done. */
 export function useAppStartup(services) {
-  const { auth, preferences, network, appState } = services;
+  const { auth, invites, preferences, network, appState } = services;
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const isSessionRestored = useStore(auth, (state) => state.status !== 'restoring');
   const isLanguageApplied = useAppliedLanguage(services);
@@ -45,6 +45,8 @@ export function useAppStartup(services) {
     preferences.load();
     auth.restore();
   }, [auth, preferences]);
+
+  useEffect(() => invites.start(), [invites]);
 
   useEffect(() => {
     onlineManager.setOnline(network.isOnline());

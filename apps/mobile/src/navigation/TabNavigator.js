@@ -5,11 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '../components/common';
 import { useTheme } from '../context/ThemeContext';
+import { useIncomingRequestCount } from '../hooks/useCircle';
+import { useFormat } from '../hooks/useFormat';
 import { useAccountLanguageSync } from '../hooks/useLanguage';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOpenHomeOnNotificationTap } from '../hooks/useOpenHomeOnNotificationTap';
+import { useOpenPendingInvite } from '../hooks/useOpenPendingInvite';
+import { CircleScreen } from '../screens/circle/CircleScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { JourneyScreen } from '../screens/journey/JourneyScreen';
 import { radii, spacing } from '../styles';
+import { GroupsNavigator } from './GroupsNavigator';
 import { SettingsNavigator } from './SettingsNavigator';
 
 const Tab = createBottomTabNavigator();
@@ -36,10 +42,29 @@ function createTabOptions(label, icon) {
   };
 }
 
+/** Returns the options that show the number of friend requests on the Circle tab. */
+function useRequestBadge() {
+  const { t } = useTranslation();
+  const { colors, typography } = useTheme();
+  const { formatNumber } = useFormat();
+  const count = useIncomingRequestCount();
+  if (count === 0) return {};
+
+  const { fontFamily } = typography.captionStrong.style;
+  return {
+    tabBarBadge: formatNumber(count),
+    tabBarBadgeStyle: { fontFamily, color: colors.onAccent, backgroundColor: colors.accentEnd },
+    tabBarAccessibilityLabel: t('circle.tabLabel', { count }),
+  };
+}
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const requestBadge = useRequestBadge();
+  useLiveUpdates();
+  useOpenPendingInvite();
   useOpenHomeOnNotificationTap();
   useAccountLanguageSync();
 
@@ -63,6 +88,16 @@ export function TabNavigator() {
         name="Journey"
         component={JourneyScreen}
         options={createTabOptions(t('tabs.journey'), 'calendar')}
+      />
+      <Tab.Screen
+        name="Circle"
+        component={CircleScreen}
+        options={{ ...createTabOptions(t('tabs.circle'), 'heart'), ...requestBadge }}
+      />
+      <Tab.Screen
+        name="Groups"
+        component={GroupsNavigator}
+        options={createTabOptions(t('tabs.groups'), 'people')}
       />
       <Tab.Screen
         name="Settings"

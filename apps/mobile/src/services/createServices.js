@@ -1,5 +1,6 @@
 import { unlockOnSignOut } from './appLock/unlockOnSignOut';
 import { createAuth } from './auth/createAuth';
+import { createInvites } from './createInvites';
 import { createPreferences } from './createPreferences';
 import { createReminderScheduler } from './reminders/createReminderScheduler';
 
@@ -12,6 +13,7 @@ export function createServices(adapters) {
   const services = {
     ...adapters,
     auth,
+    invites: createInvites(adapters),
     reminderScheduler: createReminderScheduler({ ...adapters, auth }),
     preferences: createPreferences(adapters),
   };

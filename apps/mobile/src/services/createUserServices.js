@@ -1,4 +1,6 @@
 import { createLock } from './appLock/createLock';
+import { createPushRegistration } from './createPushRegistration';
+import { createRealtime } from './createRealtime';
 import { createStoredRecord } from './createStoredRecord';
 import { createSubscription } from './createSubscription';
 import { createUserStorage } from './createUserStorage';
@@ -14,13 +16,16 @@ export function createUserServices(services, userId) {
   const lock = createLock({ services, storage, journey, userId });
   const seenMoments = createStoredRecord({ ...services, storage }, 'seenMoments', {});
   const reminders = createReminders({ services, client, userId, storage, journey });
-  const runningServices = [journey, reminders, subscription, lock];
+  const realtime = createRealtime(services);
+  const pushRegistration = createPushRegistration(services, client);
+  const runningServices = [journey, reminders, subscription, lock, realtime, pushRegistration];
 
   return {
     userId,
     client,
     storage,
     journey,
+    realtime,
     reminders,
     subscription,
     lock,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, render } from '@testing-library/react-native';
 
+import { createFakePush } from '../../dev/fakePush';
 import { createPreviewAdapters } from '../../dev/preview/createPreviewAdapters';
 import { createFakeNotifications } from '../../dev/preview/fakeNotifications';
 import { App } from '../../src/App';
@@ -13,6 +14,7 @@ import { createFakeNativeLock } from './fakeNativeLock';
 import { createFakeServer } from './fakeServer';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeTransport, settleResponse } from './fakeTransport';
+import { createFakeWebSockets } from './fakeWebSocket';
 
 const subscribeToNothing = () => () => {};
 
@@ -29,10 +31,12 @@ function createTestAdapters(httpAdapter) {
     clock: createFakeClock(),
     crashReports: { recordError: jest.fn() },
     createUuid: randomUUID,
+    createWebSocket: createFakeWebSockets().createWebSocket,
     device: { getTimeZone: () => 'UTC', getLanguages: () => ['en'], uses24HourClock: () => false },
     httpAdapter,
     layoutDirection: { apply: jest.fn() },
     network: { isOnline: () => true, subscribe: subscribeToNothing },
+    push: createFakePush({ storage: createFakeStorage(), createUuid: randomUUID }),
     secureStorage: createFakeStorage(),
     storage: createFakeStorage(),
     TimePicker,
