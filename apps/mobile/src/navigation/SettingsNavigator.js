@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
@@ -11,6 +12,7 @@ export function SettingsNavigator() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="SettingsList" component={SettingsScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,12 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { AppLockRow } from '../../components/appLock/AppLockRow';
 import { Banner, ListCard, Screen, Text, TitleHeader } from '../../components/common';
 import { ExportRow } from '../../components/practice/ExportRow';
 import { PracticeSettings } from '../../components/practice/PracticeSettings';
+import { PremiumRow } from '../../components/premium/PremiumRow';
+import { PrivacyRow } from '../../components/privacy/PrivacyRow';
 import { AboutSettings } from '../../components/settings/AboutSettings';
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
@@ -21,14 +24,17 @@ export function SettingsScreen() {
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('settings.offline')} />}
       <ListCard>
         <ProfileRow />
+        <PremiumRow />
       </ListCard>
       <ListCard title={t('settings.sections.day')}>
         <RemindersRow />
+        <AppLockRow />
         <TimeZoneRow />
       </ListCard>
       <PracticeSettings />
       <DisplaySettings />
       <ListCard title={t('settings.sections.data')}>
+        <PrivacyRow />
         <ExportRow />
       </ListCard>
       <AboutSettings />
