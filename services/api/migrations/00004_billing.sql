@@ -21,6 +21,7 @@ CREATE TABLE subscription_holders (
     ends_at         timestamptz
 );
 CREATE UNIQUE INDEX ON subscription_holders (subscription_id) WHERE ends_at IS NULL;
+CREATE INDEX ON subscription_holders (subscription_id, user_id);
 CREATE INDEX ON subscription_holders (user_id);
 
 CREATE VIEW premium_periods AS

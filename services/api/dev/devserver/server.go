@@ -30,6 +30,7 @@ type Config struct {
 	RedisURL       string
 	RedisNamespace string
 	PublicURL      string
+	TrustedProxies []string
 	Clock          *Clock
 	Logger         *slog.Logger
 	// OnMail, if set, is called for each caught mail.
@@ -65,6 +66,7 @@ func New(config Config) (server *Server, err error) {
 		SupportEmail:   SupportEmail,
 		RedisURL:       config.RedisURL,
 		RedisNamespace: config.RedisNamespace,
+		TrustedProxies: config.TrustedProxies,
 	}, app.Adapters{
 		Database:   config.Database,
 		Now:        config.Clock.Now,

@@ -133,6 +133,9 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		if err := group.ReleaseOwnedGroups(tx, userID); err != nil {
 			return err
 		}
+		if err := billing.DeletePurchases(tx, userID); err != nil {
+			return err
+		}
 		if audience, err = platform.LoadAudience(tx, userID); err != nil {
 			return err
 		}

@@ -85,6 +85,7 @@ func New(config Config, adapters Adapters) (*App, error) {
 		PublicURL: strings.TrimRight(config.PublicURL, "/"),
 	}
 	services := createServices(config, adapters, dependencies)
+	services.Auth.RegisterJobs()
 	services.Nudges.RegisterJobs()
 	services.Groups.RegisterJobs()
 	services.Billing.RegisterJobs()

@@ -30,6 +30,17 @@ const (
 	ipv6NetworkBits    = 64
 )
 
+// RegisterJobs adds the deletion of expired sign-in records to the queue.
+func (s *Service) RegisterJobs() {
+	s.Queue.HandlePeriodic("auth.delete-expired", time.Hour, s.DeleteExpiredRecords)
+}
+
+// DeleteExpiredRecords deletes the codes and rate limit counters that have expired.
+func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
+	db, now := s.DB.WithContext(ctx), s.Now()
+	return errors.Join(db.Exec(`DELETE FROM sign_in_codes WHERE expires_at <= ?`, now).Error, ratelimit.DeleteExpired(db, now))
+}
+
 // RequestCode mails a new code, which replaces the previous one.
 func (s *Service) RequestCode(ctx context.Context, request contract.CodeRequest, clientIP netip.Addr) error {
 	email, err := input.ParseEmail(request.Email)

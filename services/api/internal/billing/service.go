@@ -35,6 +35,16 @@ func FindEntitlement(db *gorm.DB, userID uuid.UUID, now time.Time) (*contract.En
 	return &entitlement, err
 }
 
+// DeletePurchases prepares the deletion of userID. It keeps the purchases of a subscription that
+// another account has held, because that account's past periods derive from them.
+func DeletePurchases(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Exec(`
+		DELETE FROM purchases USING subscription_holders own
+		WHERE own.user_id = ? AND purchases.subscription_id = own.subscription_id AND NOT EXISTS (
+			SELECT FROM subscription_holders other WHERE other.subscription_id = own.subscription_id AND other.user_id <> own.user_id)`,
+		userID).Error
+}
+
 // SubmitReceipt records the receipt's purchase and makes userID the holder of its subscription.
 func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt string) (entitlement contract.Entitlement, err error) {
 	purchase, err := s.Verifier.VerifyReceipt(ctx, receipt)

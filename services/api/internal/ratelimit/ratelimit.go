@@ -65,6 +65,11 @@ func Refund(db *gorm.DB, limits ...Limit) error {
 	return nil
 }
 
+// DeleteExpired deletes the counters whose window has ended.
+func DeleteExpired(db *gorm.DB, now time.Time) error {
+	return db.Exec(`DELETE FROM rate_limits WHERE expires_at < ?`, now).Error
+}
+
 // LimitCodeLookup runs lookup, and counts its failure toward the limit that friend codes and invite
 // codes share.
 func LimitCodeLookup(db *gorm.DB, now time.Time, userID uuid.UUID, lookup func() error) error {
