@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BlockedUsersScreen } from '../screens/privacy/BlockedUsersScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -13,6 +14,7 @@ export function SettingsNavigator() {
       <Stack.Screen name="SettingsList" component={SettingsScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     </Stack.Navigator>
   );
 }
