@@ -4,6 +4,8 @@ import { setUpTests } from 'react-native-reanimated';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// A host component, so that tests can read the native picker's props and fire its events.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

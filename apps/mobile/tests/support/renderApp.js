@@ -16,6 +16,15 @@ import { createFakeStorage } from './fakeStorage';
 import { createFakeTransport, settleResponse } from './fakeTransport';
 import { createFakeWebSockets } from './fakeWebSocket';
 
+/** What every signed-in launch requests, beyond the fake server's operations. */
+const DEFAULT_RESPONSES = {
+  'get /circle': { friends: [], incomingRequests: [], outgoingRequests: [] },
+  'get /nudges/unseen': { nudges: [] },
+  'get /reminders': { reminders: [], skipIfDone: true },
+  'put /reminders': (settings) => settings,
+  'put /push-token': () => undefined,
+};
+
 const subscribeToNothing = () => () => {};
 
 /** Advances the fake timers inside `act`, so that pending promises and renders finish. */
@@ -55,7 +64,7 @@ function createTestAdapters(httpAdapter) {
 export async function renderApp({ user: userOptions = {}, responses = {}, adapters = {} } = {}) {
   const server = createFakeServer();
   const transport = createFakeTransport(async (config) => {
-    const response = responses[`${config.method} ${config.url}`];
+    const response = { ...DEFAULT_RESPONSES, ...responses }[`${config.method} ${config.url}`];
     if (!response) return server.adapter(config);
     const body =
       typeof response === 'function' ? response(config.data && JSON.parse(config.data)) : response;
