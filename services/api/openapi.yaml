@@ -850,6 +850,10 @@ components:
       required: [receipt]
       properties:
         receipt: { type: string, minLength: 1 }
+        keepHolder:
+          type: boolean
+          description: Answer invalid_receipt instead of moving the subscription from another account.
+          x-go-type-skip-optional-pointer: true
     Entitlement:
       type: object
       required: [productId, expiresAt, inTrial]

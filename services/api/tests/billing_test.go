@@ -139,6 +139,19 @@ func TestRestoreOnAnotherAccountMovesThePeriodFromNow(t *testing.T) {
 	}
 }
 
+func TestKeepHolderRenewsOnlyForTheHolder(t *testing.T) {
+	server := startServer(t)
+	users := server.createUsers(2)
+	users[0].subscribe()
+	server.advanceClock(7 * oneDay)
+	renewal := object{"receipt": users[0].issueReceipt(fakestore.Order{}), "keepHolder": true}
+
+	users[1].post("/billing/receipts", renewal).requireError(http.StatusBadRequest, "invalid_receipt")
+	users[0].post("/billing/receipts", renewal).requireSuccess()
+
+	assert.Equal(t, []bool{true, false}, []bool{users[0].getAccount().IsPremium, users[1].getAccount().IsPremium})
+}
+
 func TestConcurrentRestoresLeaveOnePremiumAccount(t *testing.T) {
 	server := startServer(t)
 	users := server.createUsers(6)

@@ -10,7 +10,7 @@ import (
 )
 
 func createEnvironment() map[string]string {
-	return map[string]string{ //nolint:gosec // The values are fixtures.
+	return map[string]string{
 		"DATABASE_URL": "postgres:///sahar", "REDIS_URL": "redis://127.0.0.1", "PUBLIC_URL": "https://api.example.com",
 		"TOKEN_SECRET": "abcdefghijklmnopqrstuvwxyz0123456789", "SUPPORT_EMAIL": "support@example.com",
 		"SMTP_HOST": "smtp.example.com", "SMTP_FROM": "no-reply@example.com",

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"sahar/api/dev/fakestore"
+	"sahar/api/internal/contract"
 	"sahar/api/internal/database"
 	"sahar/api/internal/httpapi"
 	"sahar/api/internal/rules"
@@ -129,7 +130,7 @@ func (s *seeder) seedDay80(ctx context.Context, friends []User) {
 			StoreAccount: owner.ID.String(), PlanID: "yearly", PurchasedAt: new(s.Billing.Now().AddDate(0, 0, -60)), InTrial: new(false),
 		}, s.Billing.Now())
 		if err == nil {
-			_, err = s.Billing.SubmitReceipt(ctx, owner.ID, receipt.Receipt)
+			_, err = s.Billing.SubmitReceipt(ctx, owner.ID, contract.ReceiptSubmission{Receipt: receipt.Receipt})
 		}
 		return err
 	})

@@ -46,8 +46,8 @@ func DeletePurchases(tx *gorm.DB, userID uuid.UUID) error {
 }
 
 // SubmitReceipt records the receipt's purchase and makes userID the holder of its subscription.
-func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt string) (entitlement contract.Entitlement, err error) {
-	purchase, err := s.Verifier.VerifyReceipt(ctx, receipt)
+func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, submission contract.ReceiptSubmission) (entitlement contract.Entitlement, err error) {
+	purchase, err := s.Verifier.VerifyReceipt(ctx, submission.Receipt)
 	if errors.Is(err, ErrInvalidReceipt) {
 		return entitlement, apperr.New(apperr.InvalidReceipt, "%v", err).WithField("receipt")
 	}
@@ -57,7 +57,7 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt s
 	now, revisionsByUserID := s.Now(), map[uuid.UUID]int64{}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var affectedIDs []uuid.UUID
-		if entitlement, affectedIDs, err = recordPurchase(tx, userID, purchase, now); err != nil {
+		if entitlement, affectedIDs, err = recordPurchase(tx, userID, purchase, submission.KeepHolder, now); err != nil {
 			return err
 		}
 		for _, affectedID := range affectedIDs {
@@ -93,7 +93,7 @@ const purchaseStatement = `
 	RETURNING product_id, expires_at, in_trial`
 
 // recordPurchase returns the stored purchase and the users whose periods may have changed.
-func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, now time.Time) (entitlement contract.Entitlement, affectedIDs []uuid.UUID, err error) {
+func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder bool, now time.Time) (entitlement contract.Entitlement, affectedIDs []uuid.UUID, err error) {
 	if err := database.LockKey(tx, purchase.SubscriptionID); err != nil {
 		return entitlement, nil, err
 	}
@@ -119,6 +119,8 @@ func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, now time.T
 	case isHolder:
 	case !state.IsKnown:
 		err = assignHolder(tx, purchase.SubscriptionID, userID, nil)
+	case keepHolder:
+		err = apperr.New(apperr.InvalidReceipt, "keepHolder is true and the caller does not hold the subscription").WithField("receipt")
 	case entitlement.ExpiresAt.After(now):
 		err = assignHolder(tx, purchase.SubscriptionID, userID, &now)
 	default:

@@ -104,9 +104,7 @@ func (s *Service) TransferGroup(ctx context.Context, userID, groupID, newOwnerID
 
 // DeleteGroup deletes the group, its memberships and its photo.
 func (s *Service) DeleteGroup(ctx context.Context, userID, groupID uuid.UUID) error {
-	err := s.changeGroup(ctx, userID, groupID, contract.RoleOwner, func(tx *gorm.DB, group membership) error {
-		return deleteGroup(tx, group)
-	})
+	err := s.changeGroup(ctx, userID, groupID, contract.RoleOwner, deleteGroup)
 	if err == nil {
 		s.EnqueuePhotoPurge(ctx)
 	}

@@ -26,6 +26,6 @@ func (h handlers) ReplaceReminders(ctx context.Context, request ReplaceReminders
 }
 
 func (h handlers) SubmitReceipt(ctx context.Context, request SubmitReceiptRequestObject) (SubmitReceiptResponseObject, error) {
-	entitlement, err := h.Billing.SubmitReceipt(ctx, getUserID(ctx), request.Body.Receipt)
+	entitlement, err := h.Billing.SubmitReceipt(ctx, getUserID(ctx), *request.Body)
 	return SubmitReceipt200JSONResponse(entitlement), err
 }

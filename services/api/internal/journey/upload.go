@@ -134,7 +134,7 @@ func (r *Record) selectResponseDays(db *gorm.DB, line *timeline, upload contract
 		if err != nil {
 			return nil, err
 		}
-		candidates = append(earlierDays, line.days...)
+		candidates = slices.Concat(earlierDays, line.days)
 	}
 	isRequested := map[rules.Date]bool{line.getToday().Date: true}
 	for _, batch := range upload.Batches {
