@@ -50,6 +50,10 @@ export function createSimulator(adapters) {
       await devApi.put('/dev/clock', { now: new Date(now).toISOString() });
       await setPhoneClock(now);
     },
+    /** Follows the dev server's clock, which another tab can move and a restart resets. */
+    async adoptServerClock() {
+      await setPhoneClock(Date.parse((await devApi.get('/dev/clock')).data.now));
+    },
     adapters: {
       clock: { now: () => Date.now() + settings.getState().clockOffsetMs },
       network: { isOnline, subscribe: subscribeToNetwork },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 
 import { AppLockSection } from './AppLockSection';
@@ -24,6 +24,11 @@ const SECTIONS = [
 export function DevPanel({ services, controls }) {
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
+
+  useEffect(() => {
+    // With the server down, the phone keeps its own clock.
+    controls.simulator.adoptServerClock().catch(() => {});
+  }, [controls]);
 
   if (!isOpen) {
     return (
