@@ -10,5 +10,5 @@ export function sortPlans(plans) {
 /** Returns the saving against the highest price per month, rounded down so as not to overstate. */
 export function getSavingPercent(plan, plans) {
   const highestPrice = Math.max(...plans.map(getMonthlyPrice));
-  return Math.floor(100 - (100 * getMonthlyPrice(plan)) / highestPrice);
+  return Math.floor(100 * (1 - getMonthlyPrice(plan) / highestPrice));
 }

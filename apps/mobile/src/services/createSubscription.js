@@ -5,6 +5,7 @@ import { createRetryLoop } from './createRetryLoop';
 import { createStoredRecord } from './createStoredRecord';
 
 const REJECTION_STATUSES = [400, 413];
+const FAILED_SYNC_PROBLEMS = ['offline', 'server'];
 
 const DEFAULT_RECORD = {
   /** Submissions that the server has not answered, oldest first, each `{receipt, keepHolder}`. */
@@ -32,6 +33,8 @@ export function createSubscription({ services, client, storage, journey, userId 
       try {
         await submitReceipt(client, { ...submission, userId });
         await journey.sync();
+        // The phone learns of the period only from the journey, so the receipt waits for that too.
+        if (FAILED_SYNC_PROBLEMS.includes(journey.getState().syncProblem)) return false;
       } catch (error) {
         if (!isRejection(error)) return false;
         rejections.set(submission, error);

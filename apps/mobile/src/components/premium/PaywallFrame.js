@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useCheckoutNotice } from '../../hooks/useCheckoutNotice';
 import { spacing } from '../../styles';
-import { BackHeader, Button, LegalLinks, Screen } from '../common';
-import { CheckoutNotice } from './CheckoutNotice';
+import { BackHeader, Banner, Button, LegalLinks, Screen } from '../common';
 import { PremiumIntro } from './PremiumIntro';
 
 /** With larger text a fixed footer would cover the plans, so it scrolls with them. */
@@ -11,6 +11,7 @@ const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
 
 export function PaywallFrame({ message, checkout, action, children }) {
   const { t } = useTranslation();
+  const notice = useCheckoutNotice(checkout);
   const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
 
   const header = (
@@ -27,7 +28,7 @@ export function PaywallFrame({ message, checkout, action, children }) {
   );
   const footer = (
     <>
-      <CheckoutNotice checkout={checkout} />
+      {notice && <Banner {...notice} />}
       {action}
       <View style={styles.links}>
         <LegalLinks />
@@ -37,7 +38,7 @@ export function PaywallFrame({ message, checkout, action, children }) {
 
   return (
     <Screen header={header} footer={isFooterFixed && footer}>
-      <PremiumIntro message={message} />
+      <PremiumIntro message={message} hasNotice={Boolean(notice)} />
       {children}
       {!isFooterFixed && footer}
     </Screen>

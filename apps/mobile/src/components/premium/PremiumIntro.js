@@ -8,12 +8,12 @@ const BENEFIT_ICONS = {
   appLock: 'lock-closed-outline',
   freeze: 'snow-outline',
 };
-/** A shorter screen drops the sun, so that both plans are visible without scrolling. */
-const MIN_HEIGHT_WITH_SUN = 780;
+const MIN_TALL_SCREEN_HEIGHT = 820;
 
-export function PremiumIntro({ message }) {
+/** To keep both plans in view, a short screen omits the sun, or beside a notice the benefits. */
+export function PremiumIntro({ message, hasNotice }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   const benefits = Object.entries(BENEFIT_ICONS).map(([name, icon]) => ({
     icon,
     title: t(`premium.benefits.${name}.title`),
@@ -22,9 +22,9 @@ export function PremiumIntro({ message }) {
 
   return (
     <View>
-      {height >= MIN_HEIGHT_WITH_SUN && <Sun size={116} />}
+      {(isTall || hasNotice) && <Sun size={96} />}
       <Intro isCentered title={t('premium.title')} message={message} />
-      <BenefitList benefits={benefits} />
+      {(isTall || !hasNotice) && <BenefitList benefits={benefits} />}
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { getErrorMessage } from '../../locales/errorMessage';
-import { Banner } from '../common';
+import { getErrorMessage } from '../locales/errorMessage';
+import { useAnnouncement } from './useAnnouncement';
 
 const NOTICES = {
   unconfirmed: { icon: 'cloud-upload-outline' },
@@ -21,10 +20,10 @@ function getNotice({ isUnconfirmed, outcome, error }, t) {
   return NOTICES[name] && { ...NOTICES[name], message: t(`premium.notices.${name}`) };
 }
 
-/** Says how the last operation of `useCheckout` ended. */
-export function CheckoutNotice({ checkout }) {
+/** Returns the props of a Banner that says how the last operation of `useCheckout` ended, if any. */
+export function useCheckoutNotice(checkout) {
   const { t } = useTranslation();
   const notice = getNotice(checkout, t);
   useAnnouncement(notice?.message);
-  return notice ? <Banner {...notice} /> : null;
+  return notice;
 }

@@ -1,0 +1,157 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { BillingError } from '../../../src/services/adapters/billing';
+import { installFakeTimers } from '../../support/fakeClock';
+import { createFakeNativeLock } from '../../support/fakeNativeLock';
+import { createFakeStore, RECEIPTS_URL } from '../../support/fakeStore';
+import { respondWithApiError } from '../../support/fakeTransport';
+import { renderApp, settleApp } from '../../support/renderApp';
+
+installFakeTimers('2027-03-05T09:00:00Z');
+
+const PREMIUM_USER = {
+  premiumPeriods: [{ startsAt: 0, endsAt: Date.parse('2027-04-05T09:00:00Z') }],
+};
+const GRANTED = [{ name: 'screenTime', isGranted: true }];
+
+async function press(text) {
+  fireEvent.press(screen.getByText(text));
+  await settleApp();
+}
+
+async function openSettings({ userOptions, adapters } = {}) {
+  const { billing, user, responses } = createFakeStore(userOptions);
+  const app = await renderApp({ user, responses, adapters: { billing, ...adapters } });
+  await press('Settings');
+  return { ...app, billing };
+}
+
+async function openAppLock(lockOptions) {
+  const appLock = createFakeNativeLock(lockOptions);
+  const app = await openSettings({ userOptions: PREMIUM_USER, adapters: { appLock } });
+  await press('App Lock');
+  return { ...app, appLock };
+}
+
+describe('Paywall', () => {
+  test('states the trial, price and renewal of the selected plan', async () => {
+    await openSettings();
+    await press('Sahar Premium');
+    await press('Monthly');
+    expect(screen.getByText(/Free for 7 days, then .\$2\.99. a month\. Renews/)).toBeOnTheScreen();
+  });
+
+  test('buys the selected plan', async () => {
+    const { billing } = await openSettings();
+    await press('Sahar Premium');
+    await press('Monthly');
+    await press('Start 7-day free trial');
+    expect(billing.purchase).toHaveBeenCalledWith('monthly');
+  });
+
+  test.each([
+    ['cancelled', /You weren’t charged/],
+    ['pending', /Waiting for approval/],
+    ['alreadyOwned', /already subscribed/],
+    ['failed', /couldn’t complete/],
+    ['unavailable', /Can’t reach the store/],
+  ])('explains a purchase that ends as %s', async (code, message) => {
+    const { billing } = await openSettings();
+    billing.purchase.mockRejectedValue(new BillingError(code));
+    await press('Sahar Premium');
+    await press('Start 7-day free trial');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('explains a receipt that the server refuses', async () => {
+    const { transport } = await openSettings();
+    transport.inject(RECEIPTS_URL, respondWithApiError(400, 'invalid_receipt'));
+    await press('Sahar Premium');
+    await press('Start 7-day free trial');
+    expect(screen.getByText('We couldn’t confirm that purchase.')).toBeOnTheScreen();
+  });
+
+  test('offers no second purchase while one is unconfirmed', async () => {
+    const { transport } = await openSettings();
+    transport.inject(RECEIPTS_URL, respondWithApiError(503, 'unavailable'));
+    await press('Sahar Premium');
+    await press('Start 7-day free trial');
+    expect(screen.queryByText('Start 7-day free trial')).toBeNull();
+  });
+
+  test('says when the store is unavailable', async () => {
+    const { billing } = await openSettings();
+    billing.getPlans.mockRejectedValue(new BillingError('unavailable'));
+    await press('Sahar Premium');
+    expect(screen.getByText('The store is unavailable')).toBeOnTheScreen();
+  });
+
+  test('opens this platform’s subscription page for a subscriber', async () => {
+    const { services } = await openSettings({ userOptions: PREMIUM_USER });
+    await press('Active until April 5, 2027');
+    await press('Manage subscription');
+    const expectedHost = { ios: 'apps.apple.com', android: 'play.google.com' }[Platform.OS];
+    expect(services.links.opened).toEqual([expect.stringContaining(`https://${expectedHost}/`)]);
+  });
+});
+
+describe('App Lock', () => {
+  test('continues to the permission after a purchase', async () => {
+    await openSettings();
+    await press('App Lock');
+    await press('See Premium');
+    await press('Start 7-day free trial');
+    expect(screen.getByText('Screen Time')).toBeOnTheScreen();
+  });
+
+  test('explains before it requests a permission', async () => {
+    const { appLock } = await openAppLock();
+    expect(screen.getByText(/Sahar needs your permission/)).toBeOnTheScreen();
+    expect(appLock.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('links to Settings after a refusal', async () => {
+    const { services } = await openAppLock();
+    await press('Continue');
+    await press('Open Settings');
+    expect(services.links.opened).toEqual(['system-settings']);
+  });
+
+  test('requests the first missing permission', async () => {
+    const permissions = [
+      { name: 'usageAccess', isGranted: true },
+      { name: 'overlay', isGranted: false },
+    ];
+    const { appLock } = await openAppLock({ permissions });
+    await press('Allow display in Settings');
+    expect(appLock.requestPermission).toHaveBeenCalledWith('overlay');
+  });
+
+  test.each([
+    ['tooManyApps', /up to 50 apps/],
+    ['protectedApp', /always stays open/],
+  ])('explains the picker result %s', async (result, message) => {
+    const { appLock } = await openAppLock({ permissions: GRANTED });
+    appLock.pickApps.mockResolvedValue(result);
+    await press('Choose apps');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('stays off when the switch opens the picker and it is cancelled', async () => {
+    const { appLock } = await openAppLock({ permissions: GRANTED });
+    fireEvent(screen.getByLabelText('Lock until my goal'), 'valueChange', true);
+    await settleApp();
+    expect(appLock.pickApps).toHaveBeenCalled();
+    expect(appLock.configuration.isEnabled).toBe(false);
+  });
+
+  test('offers a retry when native code cannot be read', async () => {
+    const appLock = createFakeNativeLock();
+    appLock.getPermissions.mockRejectedValueOnce(new Error('native failure'));
+    await openSettings({ userOptions: PREMIUM_USER, adapters: { appLock } });
+    await press('App Lock');
+    await press('Try again');
+    expect(screen.getByText('Screen Time')).toBeOnTheScreen();
+  });
+});
