@@ -2,7 +2,7 @@ import { getBackoffDelay } from './backoff';
 
 /**
  * Runs `task` one call at a time, and again with backoff until it succeeds.
- * @param {() => Promise<boolean>} task Resolves false to ask for a retry. It must not reject.
+ * @param {() => Promise<boolean>} task Resolves false to ask for a retry.
  */
 export function createRetryLoop(task) {
   let timer = null;
@@ -35,7 +35,7 @@ export function createRetryLoop(task) {
   }
 
   function runNow() {
-    queuedRun ??= lastRun.then(runTask);
+    queuedRun ??= lastRun.then(runTask, runTask);
     lastRun = queuedRun;
     return queuedRun;
   }

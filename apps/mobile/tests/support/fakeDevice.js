@@ -73,9 +73,10 @@ export function createFakeDevice({ adapter, apiUrl, clock = createFakeClock(), e
     getServices: () => appProcess.services,
 
     /** Kills the running app, if any, and starts it again from storage. */
-    async launch() {
+    async launch({ killAfterWrites = Infinity } = {}) {
       await device.kill();
       appProcess = createProcess(device, { apiUrl, connectivity, visibility });
+      device.killAfterWrites(killAfterWrites);
       device.auth = createAuth(appProcess.services);
       await device.auth.restore();
       await device.startJourney();
