@@ -18,6 +18,7 @@ export function CounterStatus() {
       variant="label"
       color="textSecondary"
       isCentered
+      numberOfLines={2}
       maxFontSizeMultiplier={1.3}
       style={styles.status}
     >

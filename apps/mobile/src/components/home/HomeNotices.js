@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppLockNotice } from '../../hooks/useAppLockNotice';
 import { useMomentNotice } from '../../hooks/useMomentNotice';
+import { useNudgeNotice } from '../../hooks/useNudgeNotice';
 import { useSyncProblemNotice } from '../../hooks/useSyncProblemNotice';
+import { useTimeZoneNotice } from '../../hooks/useTimeZone';
 import { Notice } from './Notice';
 
 /**
@@ -10,7 +12,13 @@ import { Notice } from './Notice';
  * a notice that arrives while the user is counting neither covers nor moves the counter.
  */
 export function HomeNotices({ children }) {
-  const notice = [useSyncProblemNotice(), useAppLockNotice(), useMomentNotice()].find(Boolean);
+  const notice = [
+    useSyncProblemNotice(),
+    useAppLockNotice(),
+    useTimeZoneNotice(),
+    useNudgeNotice(),
+    useMomentNotice(),
+  ].find(Boolean);
 
   return (
     <View style={styles.stack}>

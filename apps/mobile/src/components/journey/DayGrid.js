@@ -7,7 +7,7 @@ import { DayMark } from './DayMark';
 
 const COLUMN_COUNT = 11;
 const MAX_MARK_SIZE = 30;
-const MARK_GAP = 3;
+const MARK_GAP = 2.5;
 // The screen's gutter and the card's padding, on both sides.
 const HORIZONTAL_INSET = 4 * spacing.md;
 
@@ -19,7 +19,7 @@ export function DayGrid({ days, onSelectDay }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const columnWidth = (useWindowDimensions().width - HORIZONTAL_INSET) / COLUMN_COUNT;
-  const markSize = Math.min(Math.floor(columnWidth) - MARK_GAP, MAX_MARK_SIZE);
+  const markSize = Math.min(Math.floor(columnWidth - MARK_GAP), MAX_MARK_SIZE);
   const rows = Array.from({ length: days.length / COLUMN_COUNT }, (_, rowIndex) =>
     days.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
   );

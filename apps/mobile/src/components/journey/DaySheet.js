@@ -30,7 +30,7 @@ export function DaySheet({ day, lastDay, onSelectDay, onClose }) {
   return (
     <Sheet title={t('day.number', { day: journeyDay })} onClose={onClose}>
       <Text color="textSecondary" style={styles.subtitle}>
-        {`${date} · ${t(`phases.${getPhase(journeyDay)}.name`)}`}
+        {t('journey.detail.subtitle', { date, phase: t(`phases.${getPhase(journeyDay)}.name`) })}
       </Text>
       <Stepper
         value={journeyDay}
