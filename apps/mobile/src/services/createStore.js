@@ -13,7 +13,7 @@ export function createStore(initialState) {
 
     /** @param {Partial<State>} changes */
     setState(changes) {
-      if (Object.keys(changes).every((key) => Object.is(changes[key], state?.[key]))) return;
+      if (state && Object.keys(changes).every((key) => Object.is(changes[key], state[key]))) return;
       state = { ...state, ...changes };
       listeners.forEach((listener) => listener(state));
     },
