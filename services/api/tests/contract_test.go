@@ -97,6 +97,19 @@ func TestHealthSucceedsWhileTheDatabaseAnswers(t *testing.T) {
 	assert.Equal(t, "ok", decode[contract.Health](startServer(t).newAnonymousClient().get("/healthz")).Status)
 }
 
+func TestDatabaseOutageIsReportedAsUnavailable(t *testing.T) {
+	server := startServer(t)
+	user := server.createUser("Amina")
+	restoreDatabase := server.refuseDatabaseConnections()
+
+	user.get("/healthz").requireError(http.StatusServiceUnavailable, "unavailable")
+	user.refreshTokens().requireError(http.StatusServiceUnavailable, "unavailable")
+	user.sendBatches().requireError(http.StatusServiceUnavailable, "unavailable")
+
+	restoreDatabase()
+	user.sendBatches().requireSuccess()
+}
+
 func TestInviteURLOpensThePublicPage(t *testing.T) {
 	server := startServer(t)
 	account := server.createUser("Amina").getAccount()

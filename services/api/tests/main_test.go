@@ -59,7 +59,10 @@ func runTests(ctx context.Context, m *testing.M) (err error) {
 		if openErr != nil {
 			return openErr
 		}
-		defer func() { err = errors.Join(err, db.Pool.Close(), devdb.Drop(ctx, databaseURL)) }()
+		defer func() { err = errors.Join(err, devdb.Drop(ctx, databaseURL)) }()
+		if err := db.Pool.Close(); err != nil {
+			return err
+		}
 		idleDatabaseURLs <- databaseURL
 	}
 	m.Run()

@@ -2,6 +2,7 @@ package tests
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"net"
 	"sync"
@@ -9,6 +10,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -30,11 +32,12 @@ var startTime = time.Date(2026, time.June, 10, 12, 0, 0, 0, time.UTC)
 // testServer is one API instance. Its clock stands still at startTime until a test moves it.
 type testServer struct {
 	*devserver.Server
-	t       *testing.T
-	url     string
-	db      *database.Database
-	redis   *redistest.Server
-	clients []*client
+	t           *testing.T
+	url         string
+	databaseURL string
+	db          *database.Database
+	redis       *redistest.Server
+	clients     []*client
 }
 
 // startServer marks t as parallel and gives it an empty database and a private Redis. Each of
@@ -47,7 +50,7 @@ func startServer(t *testing.T, customizers ...func(*devserver.Server)) *testServ
 	db, err := database.Open(t.Context(), database.Config{URL: databaseURL, MaxConnections: 6})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, db.Pool.Close()) })
-	server := &testServer{t: t, db: db, redis: redistest.Start(t)}
+	server := &testServer{t: t, databaseURL: databaseURL, db: db, redis: redistest.Start(t)}
 	for _, table := range append([]string{"groups"}, server.listTables()...) {
 		require.NoError(t, db.ORM.Exec("DELETE FROM "+table).Error)
 	}
@@ -113,6 +116,27 @@ func (s *testServer) countRows(source string, arguments ...any) int {
 	rowCount, err := database.QueryValue[int](s.db.ORM, "SELECT count(*) FROM "+source, arguments...)
 	require.NoError(s.t, err)
 	return rowCount
+}
+
+// refuseDatabaseConnections disconnects this test's database and keeps it closed until restore.
+func (s *testServer) refuseDatabaseConnections() (restore func()) {
+	config, err := database.ParseURL(s.databaseURL)
+	require.NoError(s.t, err)
+	name := config.Database
+	config.Database = "postgres"
+	runStatement := func(statement string, arguments ...any) {
+		// restore also runs as a cleanup, after the test's context has ended.
+		ctx := context.WithoutCancel(s.t.Context())
+		connection, err := pgx.ConnectConfig(ctx, config)
+		require.NoError(s.t, err)
+		_, err = connection.Exec(ctx, statement, arguments...)
+		require.NoError(s.t, errors.Join(err, connection.Close(ctx)))
+	}
+	restore = func() { runStatement("ALTER DATABASE " + name + " ALLOW_CONNECTIONS true") }
+	s.t.Cleanup(restore)
+	runStatement("ALTER DATABASE " + name + " ALLOW_CONNECTIONS false")
+	runStatement("SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
+	return restore
 }
 
 type statementCounterKey struct{}

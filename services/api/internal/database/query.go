@@ -1,7 +1,6 @@
 package database
 
 import (
-	"database/sql/driver"
 	"encoding/json"
 
 	"github.com/google/uuid"
@@ -15,10 +14,9 @@ type Params = map[string]any
 // element, which would prepare a new statement for every length.
 type JSON struct{ Data any }
 
-// Value implements driver.Valuer.
-func (j JSON) Value() (driver.Value, error) {
-	encoded, err := json.Marshal(j.Data)
-	return string(encoded), err
+// MarshalJSON implements json.Marshaler, which pgx uses for a json or jsonb parameter.
+func (j JSON) MarshalJSON() ([]byte, error) {
+	return json.Marshal(j.Data)
 }
 
 // QueryRows returns the rows of query. The slice is never nil, so it encodes as a JSON array.

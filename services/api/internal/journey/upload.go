@@ -23,11 +23,14 @@ type uploadState struct {
 	StoredBatchIDs []uuid.UUID `gorm:"serializer:json;column:stored_batch_ids"`
 }
 
+// The scalar subquery forces one index probe per batch id. With a join, EXISTS or ANY, the planner
+// may scan all of the user's batch ids instead, which grows with their history.
 const uploadStateQuery = `
 	SELECT journeys.*, users.display_name, users.sharing,
 		(SELECT json_agg(friend_id) FROM friendships WHERE friendships.user_id = users.id) AS friend_ids,
-		(SELECT json_agg(id) FROM tap_batches WHERE tap_batches.user_id = users.id
-			AND tap_batches.id = ANY (ARRAY(SELECT CAST(json_array_elements_text(?) AS uuid)))) AS stored_batch_ids
+		(SELECT json_agg(batch_id) FROM json_array_elements_text(?) batch_id WHERE (
+			SELECT true FROM tap_batches WHERE tap_batches.user_id = users.id AND tap_batches.id = CAST(batch_id AS uuid)
+		)) AS stored_batch_ids
 	FROM sessions JOIN users ON users.id = sessions.user_id JOIN journeys ON journeys.user_id = users.id
 	WHERE sessions.id = ?`
 
