@@ -17,6 +17,21 @@ const httpAdapter = getAdapter('http');
 
 const formatInstant = (instant) => new Date(instant).toISOString();
 
+/** Asserts that no device has lost, doubled or reordered an entry, or reported an error. */
+function checkDisplays(model, devices) {
+  devices.forEach((device, deviceIndex) => {
+    const { today, totalCount, undoAmount } = device.getState();
+    const expectedUndoAmount = model.getUndoAmount(deviceIndex, today);
+    expect(device.crashReports).toEqual([]);
+    if (model.hasAmbiguousDates()) {
+      expect([0, expectedUndoAmount]).toContain(undoAmount);
+    } else {
+      expect(undoAmount).toBe(expectedUndoAmount);
+      expect(model.listValidTotals(deviceIndex)).toContain(totalCount);
+    }
+  });
+}
+
 /** Creates one new user on the server at `apiUrl`, two signed-in devices, and their model. */
 export async function createSimulation(apiUrl, scenario) {
   const model = createModel(scenario, scenario.startsAt + GRID_OFFSET_MS);
@@ -122,9 +137,9 @@ export async function createSimulation(apiUrl, scenario) {
       if (isStored && undoAmount > 0) model.undoEntry(deviceIndex);
     },
 
-    sync(command) {
+    async sync(command) {
       const { sync } = command.device.journey;
-      return command.killAfterWrites === null ? sync() : runWithKill(command, sync);
+      await (command.killAfterWrites === null ? sync() : runWithKill(command, sync));
     },
 
     async addCountDuringSync(command) {
@@ -135,8 +150,9 @@ export async function createSimulation(apiUrl, scenario) {
 
     async relaunch({ device, killAfterWrites }) {
       await device.launch({ killAfterWrites: killAfterWrites ?? Infinity });
+      if (killAfterWrites === null) return;
       await waitUntilIdle();
-      if (killAfterWrites !== null) await device.launch();
+      await device.launch();
     },
 
     async signOutAndIn({ device }) {
@@ -170,7 +186,10 @@ export async function createSimulation(apiUrl, scenario) {
 
     async runCommand(command) {
       await handlers[command.type]({ ...command, device: devices[command.deviceIndex] });
+      // After a launch, this sees what storage held before a response can repair it.
+      checkDisplays(model, devices);
       await waitUntilIdle();
+      checkDisplays(model, devices);
     },
 
     /** Restores the network and syncs twice: both devices upload, then each reads the other's. */
