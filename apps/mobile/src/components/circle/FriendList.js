@@ -35,7 +35,11 @@ function FriendMenu({ friend: { id, displayName: name }, actionId, onClose }) {
 
 export function FriendList({ friends, isOffline }) {
   const [menu, setMenu] = useState(null);
-  const openMenu = useCallback((friend, actionId) => setMenu({ friend, actionId }), []);
+  // A press that ends a swipe must not replace the question that the swipe opened.
+  const openMenu = useCallback(
+    (friend, actionId) => setMenu((shown) => shown ?? { friend, actionId }),
+    [],
+  );
 
   return (
     <>
@@ -44,7 +48,7 @@ export function FriendList({ friends, isOffline }) {
           <FriendRow key={friend.id} friend={friend} isOffline={isOffline} onOpenMenu={openMenu} />
         ))}
       </ListCard>
-      {menu && <FriendMenu key={menu.actionId} {...menu} onClose={() => setMenu(null)} />}
+      {menu && <FriendMenu {...menu} onClose={() => setMenu(null)} />}
     </>
   );
 }
