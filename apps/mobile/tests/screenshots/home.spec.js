@@ -31,3 +31,56 @@ defineScenes('Home without a journey', async ({ phone, server, capture }) => {
   await phone.getButton(phone.t('common.retry')).waitFor();
   await capture('home-unavailable');
 });
+
+defineScenes('Home sheets and Focus', async ({ phone, server, capture }) => {
+  await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(4), 12] }));
+  await phone.page.getByTestId('streak-chip').click();
+  await capture('home-streak');
+  await phone.getButton(phone.t('common.close')).click();
+
+  await phone.getButton(phone.t('addCount.title')).click();
+  await capture('home-add-count');
+  await phone.getField(phone.t('addCount.label')).fill('1.5');
+  await phone.getButton(phone.t('addCount.submit')).click();
+  await capture('home-add-count-error');
+  await phone.getButton(phone.t('common.close')).click();
+
+  await phone.getButton(phone.t('focus.open')).click();
+  await capture('focus');
+  await phone.setPreferences({ phraseId: 'alHayyulQayyum' });
+  await phone.tap(30);
+  await capture('focus-completed');
+});
+
+defineScenes('Home moments', async ({ phone, server, capture }) => {
+  await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(6), 44] }));
+  await phone.tap();
+  await capture('home-freeze-earned');
+
+  const moments = [
+    { dayCount: 2, name: 'freezeUsed', scene: 'home-freeze-used' },
+    { dayCount: 8, name: 'welcomeBack', scene: 'home-welcome-back' },
+  ];
+  for (const { dayCount, name, scene } of moments) {
+    await phone.setClocks(START_INSTANT + dayCount * DAY_MS);
+    await phone.getText(phone.t(`moments.${name}.title`)).waitFor();
+    await capture(scene);
+  }
+  await phone.getButton(phone.t('common.dismiss')).click();
+  await capture('home-new-phase');
+});
+
+defineScenes('Home on day 66', async ({ phone, server, capture }) => {
+  await phone.signIn(await server.createUser({ counts: createCompletedCounts(66) }));
+  await capture('home-day-66');
+});
+
+defineScenes('Practice settings', async ({ phone, server, capture }) => {
+  await phone.signIn(await server.createUser());
+  await phone.openTab('settings');
+  await phone.getText(phone.t('practice.phrase.title')).click();
+  await capture('practice-phrase');
+  await phone.getButton(phone.t('common.close')).click();
+  await phone.getText(phone.t('practice.milestone.title')).click();
+  await capture('practice-milestone');
+});
