@@ -47,7 +47,7 @@ func runServer() (err error) {
 		return fmt.Errorf("%w: stop the other process or set PORT and DEV_HOST", err)
 	}
 	publicURL := "http://" + listener.Addr().String()
-	server, err := devserver.New(devserver.Config{
+	server, err := devserver.New(ctx, devserver.Config{
 		Database:       db,
 		RedisURL:       addresses.RedisURL,
 		RedisNamespace: db.ORM.Migrator().CurrentDatabase(),

@@ -69,7 +69,7 @@ func (s *testServer) serve(clock *devserver.Clock, customizers ...func(*devserve
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(s.t, err)
 	s.url = "http://" + listener.Addr().String()
-	s.Server, err = devserver.New(devserver.Config{
+	s.Server, err = devserver.New(s.t.Context(), devserver.Config{
 		Database: s.db, RedisURL: s.redis.URL, RedisNamespace: "test", PublicURL: s.url,
 		TrustedProxies: []string{"127.0.0.1"}, Clock: clock, Logger: slog.New(slog.NewTextHandler(s.t.Output(), nil)),
 	})

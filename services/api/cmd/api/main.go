@@ -81,7 +81,7 @@ func runServer(ctx context.Context, logger *slog.Logger) (err error) {
 	if err := db.CheckSchema(ctx); err != nil {
 		return err
 	}
-	server, err := app.New(config.App, app.Adapters{
+	server, err := app.New(ctx, config.App, app.Adapters{
 		Database: db,
 		Now:      time.Now,
 		Mailer:   mailer,

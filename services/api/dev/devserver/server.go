@@ -3,6 +3,7 @@
 package devserver
 
 import (
+	"context"
 	"log/slog"
 
 	"github.com/gofiber/fiber/v3"
@@ -48,7 +49,7 @@ type Server struct {
 }
 
 // New starts the stand-ins and assembles the app. Call Close after Serve returns.
-func New(config Config) (server *Server, err error) {
+func New(ctx context.Context, config Config) (server *Server, err error) {
 	server = &Server{Clock: config.Clock, Pushes: pushrecorder.New(), Store: &fakestore.Store{}}
 	if server.Inbox, err = smtpcatcher.Start(config.OnMail); err != nil {
 		return nil, err
@@ -60,7 +61,7 @@ func New(config Config) (server *Server, err error) {
 	if err != nil {
 		return nil, err
 	}
-	server.App, err = app.New(app.Config{
+	server.App, err = app.New(ctx, app.Config{
 		TokenSecret:    tokenSecret,
 		PublicURL:      config.PublicURL,
 		SupportEmail:   SupportEmail,

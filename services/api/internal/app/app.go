@@ -28,6 +28,7 @@ import (
 	"sahar/api/internal/platform"
 	"sahar/api/internal/push"
 	"sahar/api/internal/realtime"
+	"sahar/api/internal/redisclient"
 	"sahar/api/internal/report"
 )
 
@@ -65,7 +66,10 @@ type App struct {
 }
 
 // New assembles the server. Redis may be unreachable.
-func New(config Config, adapters Adapters) (*App, error) {
+func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
+	if err := redisclient.CheckConnection(ctx, config.RedisURL); err != nil {
+		adapters.Logger.WarnContext(ctx, "pushes, jobs and events between instances are off until Redis answers", "error", err)
+	}
 	queue, err := jobs.NewQueue(config.RedisURL, config.RedisNamespace, adapters.Logger)
 	if err != nil {
 		return nil, err

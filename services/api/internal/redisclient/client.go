@@ -2,7 +2,9 @@
 package redisclient
 
 import (
+	"context"
 	"errors"
+	"fmt"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -21,4 +23,18 @@ func New(redisURL string) (*redis.Client, error) {
 	options.DialTimeout = networkTimeout
 	options.ReadTimeout = networkTimeout
 	return redis.NewClient(options), nil
+}
+
+// CheckConnection pings Redis. Its error is one line that says what to start or set.
+func CheckConnection(ctx context.Context, redisURL string) error {
+	client, err := New(redisURL)
+	if err != nil {
+		return err
+	}
+	ctx, cancel := context.WithTimeout(ctx, networkTimeout)
+	defer cancel()
+	if err = client.Ping(ctx).Err(); err != nil {
+		err = fmt.Errorf("cannot use Redis at %s (%w): start it or set REDIS_URL", client.Options().Addr, err)
+	}
+	return errors.Join(err, client.Close())
 }
