@@ -70,6 +70,12 @@ defineScenes('Home moments', async ({ phone, server, capture }) => {
   await capture('home-new-phase');
 });
 
+defineScenes('Home with a notice that has an action', async ({ phone, server, capture }) => {
+  await phone.signIn(await server.createUser({ timeZone: 'Asia/Karachi' }));
+  await phone.page.getByTestId('notice').waitFor();
+  await capture('home-notice-action');
+});
+
 defineScenes('Home on day 66', async ({ phone, server, capture }) => {
   await phone.signIn(await server.createUser({ counts: createCompletedCounts(66) }));
   await capture('home-day-66');

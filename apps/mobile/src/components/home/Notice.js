@@ -6,11 +6,15 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing } from '../../styles';
 import { Icon, IconButton, Text, Touchable } from '../common';
 
+// About three lines of label text on the narrowest phone.
+const MAX_LABEL_LENGTH = 85;
+
 /** Takes Banner's props and fits the week strip's height: the whole text is the `action` control. */
 export function Notice({ icon, tone = 'accent', title, message, action, onDismiss }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const Body = action ? Touchable : View;
+  const isSmall = title || message.length + (action?.label.length ?? 0) > MAX_LABEL_LENGTH;
   useAnnouncement(title ?? message);
 
   return (
@@ -22,10 +26,10 @@ export function Notice({ icon, tone = 'accent', title, message, action, onDismis
         style={[styles.body, !onDismiss && styles.bodyAtEdge]}
       >
         {title && <Text variant="labelStrong">{title}</Text>}
-        <Text variant={title ? 'caption' : 'label'}>
+        <Text variant={isSmall ? 'caption' : 'label'}>
           {message}
           {action && (
-            <Text variant={title ? 'captionStrong' : 'labelStrong'} color={tone}>
+            <Text variant={isSmall ? 'captionStrong' : 'labelStrong'} color={tone}>
               {` ${action.label}`}
             </Text>
           )}
