@@ -149,6 +149,39 @@ test('Premium expires while the phone is offline', async ({ phone, server }) => 
   await expect(phone.getText(FREE_CAPTION)).toBeVisible();
 });
 
+test.describe('after Premium has expired', () => {
+  test.beforeEach(async ({ phone, server }) => {
+    const user = await signInNewUser(phone, server);
+    await startTrial(phone);
+    await server.requestAs(user, 'POST', '/groups', { name: 'Family' });
+    await controlStore(phone, 'expireNow');
+    await expect(phone.getText(FREE_CAPTION)).toBeVisible();
+    await phone.openTab('groups');
+  });
+
+  test('the user keeps their group', async ({ phone }) => {
+    await expect(phone.getText('Family')).toBeVisible();
+  });
+
+  test('creating a group opens the Paywall', async ({ phone }) => {
+    await phone.getText('Family').waitFor();
+    await phone.getButton('Create group').click();
+    await expect(phone.getButton('Restore')).toBeVisible();
+  });
+
+  test('closing the Paywall drops the action that opened it', async ({ phone }) => {
+    await phone.getText('Family').waitFor();
+    await phone.getButton('Create group').click();
+    await phone.getButton('Close').click();
+    await phone.openTab('settings');
+    await controlStore(phone, 'renew');
+    await expect(phone.getText('Premium · Yearly')).toBeVisible();
+    await phone.openTab('groups');
+    await expect(phone.getText('Family')).toBeVisible();
+    await expect(phone.page.getByRole('textbox')).toBeHidden();
+  });
+});
+
 test.describe('one tap before the 14th consecutive completed day', () => {
   const counts = createCompletedCounts(14).with(13, createCompletedCounts(14)[13] - 1);
 
