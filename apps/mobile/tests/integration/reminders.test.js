@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { installFakeTimers } from '../support/fakeClock';
 import { createResponseGate, dropRequest, dropResponse } from '../support/fakeTransport';
 import { renderApp, settleApp } from '../support/renderApp';
-import { openSettingsRow, pressButton, tapCounter } from '../support/settingsSteps';
+import { openSettingsRow, pressButton } from '../support/settingsSteps';
+import { touchCounter } from '../support/touchCounter';
 
 installFakeTimers('2027-03-05T09:00:00Z');
 
@@ -46,7 +47,7 @@ async function openReminders(options) {
 }
 
 async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await settleApp();
 }
 
@@ -107,7 +108,7 @@ describe('scheduling', () => {
   test('an ordinary tap does not reach the notification system', async () => {
     const { services } = await renderReminders();
     const getPermission = jest.spyOn(services.notifications, 'getPermission');
-    await tapCounter();
+    touchCounter();
     await settleApp(11_000);
     expect(screen.getByRole('button', { name: '1 of 25' })).toBeOnTheScreen();
     expect(getPermission).not.toHaveBeenCalled();

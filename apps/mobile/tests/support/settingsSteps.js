@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openTab } from './pressControl';
 import { settleApp } from './renderApp';
 
 /** Presses the last match, which is a sheet's button when a row behind it has the same name. */
@@ -9,12 +10,6 @@ export async function pressButton(name) {
 }
 
 export async function openSettingsRow(name) {
-  fireEvent.press(screen.getByLabelText('Settings'));
-  await settleApp();
+  await openTab('Settings');
   await pressButton(name);
-}
-
-export async function tapCounter() {
-  fireEvent(screen.getByTestId('counter'), 'accessibilityAction');
-  await settleApp();
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { ListCard } from '../common';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SheetRow } from './SheetRow';
@@ -8,7 +7,6 @@ import { SignOutSheet } from './SignOutSheet';
 
 export function AccountSettings() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
 
   return (
     <ListCard title={t('settings.sections.account')}>
@@ -21,7 +19,7 @@ export function AccountSettings() {
         icon="trash-outline"
         tone="error"
         title={t('settings.deletion.row')}
-        disabled={!isOnline}
+        needsConnection
         renderSheet={(onClose) => <DeleteAccountSheet onClose={onClose} />}
       />
     </ListCard>

@@ -31,7 +31,7 @@ export function ProfileRow() {
       title={account.displayName}
       caption={account.email}
       accessibilityHint={t('settings.profile.hint')}
-      disabled={!isOnline}
+      needsConnection
       renderSheet={(onClose) => <ProfileSheet account={account} onClose={onClose} />}
     />
   );

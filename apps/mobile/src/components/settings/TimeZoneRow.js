@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useJourney } from '../../hooks/useJourney';
 import { useChangeTimeZone, useChosenTimeZone } from '../../hooks/useTimeZone';
 import { getTimeZoneLabel } from '../../locales/timeZones';
@@ -9,7 +8,6 @@ import { SheetRow } from './SheetRow';
 
 export function TimeZoneRow() {
   const { t, i18n } = useTranslation();
-  const isOnline = useIsOnline();
   const { timeZone, pendingTimeZone } = useJourney((journey) => journey.calendar);
   const chosenTimeZone = useChosenTimeZone();
   const { changeTimeZone, isPending } = useChangeTimeZone();
@@ -27,7 +25,8 @@ export function TimeZoneRow() {
       icon="globe-outline"
       title={t('timeZone.title')}
       caption={getCaption()}
-      disabled={!isOnline || isPending}
+      disabled={isPending}
+      needsConnection
       renderSheet={(onClose) => (
         <TimeZoneSheet value={chosenTimeZone} onChange={changeTimeZone} onClose={onClose} />
       )}
