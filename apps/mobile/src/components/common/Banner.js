@@ -12,9 +12,11 @@ import { Touchable } from './Touchable';
 export function Banner({ icon, tone = 'accent', title, message, action, onDismiss }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // The accent tint is too close to the top of the screen's gradient to stand out there.
+  const backgroundColor = tone === 'accent' ? colors.card : colors[`${tone}Tint`];
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
       <View style={[styles.text, !onDismiss && styles.textAtEdge, action && styles.textWithAction]}>
         {title && <Text variant="labelStrong">{title}</Text>}

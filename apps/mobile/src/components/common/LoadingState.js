@@ -9,7 +9,7 @@ export function LoadingState() {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.ring}
       style={styles.indicator}

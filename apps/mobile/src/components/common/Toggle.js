@@ -7,10 +7,12 @@ export function Toggle({ label, ...switchProps }) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not translate aria-label for the native side.
+      accessibilityLabel={label}
       hitSlop={10}
       trackColor={{ false: colors.outline, true: colors.switchOn }}
       thumbColor={colors.switchThumb}
+      activeThumbColor={colors.switchThumb}
       {...switchProps}
     />
   );
