@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { installFakeTimers } from '../support/fakeClock';
 import { respondWith, respondWithApiError } from '../support/fakeTransport';
@@ -68,6 +69,14 @@ test('Circle refetches when it regains focus', async () => {
   await pressLabel('Home');
   const requestCount = transport.getBodies('/circle').length;
   await pressLabel('Circle');
+  expect(transport.getBodies('/circle')).toHaveLength(requestCount + 1);
+});
+
+test('pull to refresh requests the circle', async () => {
+  const { transport } = await openCircle();
+  const requestCount = transport.getBodies('/circle').length;
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await settleApp();
   expect(transport.getBodies('/circle')).toHaveLength(requestCount + 1);
 });
 

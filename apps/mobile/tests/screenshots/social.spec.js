@@ -65,6 +65,8 @@ defineScenes('Circle', async ({ phone, server, capture }) => {
   await phone.openTab('circle');
   await phone.setOffline(true);
   await capture('circle-offline');
+  await phone.openTab('groups');
+  await capture('groups-unavailable');
 });
 
 defineScenes('Privacy', async ({ phone, server, capture }) => {
@@ -131,6 +133,12 @@ defineScenes('Groups as a member', async ({ phone, server, capture }) => {
   await openLink(phone, 'sahar://invite/group/R8TW3NPE');
   await waitForText(phone, 'invite.group.unavailable');
   await capture('invite-invalid');
+
+  const fullGroup = await createGroup(server, owner);
+  await Promise.all(Array.from({ length: 49 }, () => createMember(server, fullGroup)));
+  await openLink(phone, fullGroup.inviteUrl);
+  await waitForText(phone, 'errors.group_full');
+  await capture('invite-full');
 });
 
 defineScenes('Groups as an owner', async ({ phone, server, capture }) => {
@@ -170,4 +178,7 @@ defineScenes('Groups as an owner', async ({ phone, server, capture }) => {
   await capture('groups');
   await pressButton(phone, 'groups.create');
   await capture('group-create');
+  await phone.getField(phone.t('groups.nameLabel')).fill('Friday circle');
+  await pressButton(phone, 'common.back');
+  await capture('group-discard');
 });

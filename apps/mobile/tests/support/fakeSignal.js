@@ -1,5 +1,5 @@
 /** A boolean with the `subscribe` of the network and app state adapters. It starts true. */
-export function createFakeSignal() {
+function createFakeSignal() {
   const listeners = new Set();
   let value = true;
   return {

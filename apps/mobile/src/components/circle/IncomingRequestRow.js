@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAcceptFriendRequest, useDeclineFriendRequest } from '../../hooks/useCircle';
 import { useModerationActions } from '../../hooks/useModerationActions';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
+import { spacing } from '../../styles';
 import { Button } from '../common';
 import { ActionSheet } from '../social/ActionSheet';
 import { PersonRow } from '../social/PersonRow';
@@ -32,6 +34,7 @@ export function IncomingRequestRow({ request: { id, userId, displayName: name },
           disabled={isOffline || accept.isPending}
           isLoading={decline.isPending}
           onPress={() => showOutcome(decline.mutateAsync(id))}
+          style={styles.decline}
         />
         <Button
           isCompact
@@ -50,3 +53,8 @@ export function IncomingRequestRow({ request: { id, userId, displayName: name },
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrow enough for both buttons to fit beside a short name on a 360-point screen.
+  decline: { paddingHorizontal: spacing.xs },
+});
