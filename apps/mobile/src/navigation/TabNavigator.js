@@ -53,7 +53,10 @@ function useRequestBadge() {
   const { fontFamily } = typography.captionStrong.style;
   return {
     tabBarBadge: formatNumber(count),
-    tabBarBadgeStyle: { fontFamily, color: colors.onAccent, backgroundColor: colors.accentEnd },
+    tabBarBadgeStyle: [
+      styles.badge,
+      { fontFamily, color: colors.onAccent, backgroundColor: colors.accentEnd },
+    ],
     tabBarAccessibilityLabel: t('circle.tabLabel', { count }),
   };
 }
@@ -109,6 +112,7 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
+  badge: { end: -spacing.xs, fontSize: 11 },
   tabBar: {
     paddingTop: spacing.xxs,
     borderTopWidth: 0,

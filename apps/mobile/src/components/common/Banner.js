@@ -14,9 +14,10 @@ export function Banner({ icon, tone = 'accent', title, message, action, onDismis
   const { colors } = useTheme();
   // The accent tint is too close to the top of the screen's gradient to stand out there.
   const backgroundColor = tone === 'accent' ? colors.card : colors[`${tone}Tint`];
+  const borderColor = tone === 'accent' ? colors.divider : backgroundColor;
 
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, { backgroundColor, borderColor }]}>
       <Icon name={icon} color={tone} />
       <View style={[styles.text, !onDismiss && styles.textAtEdge, action && styles.textWithAction]}>
         {title && <Text variant="labelStrong">{title}</Text>}
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: spacing.sm,
+    borderWidth: 1,
     borderRadius: radii.control,
   },
   text: { flex: 1, paddingVertical: 10, marginStart: 10 },
