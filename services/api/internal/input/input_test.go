@@ -71,3 +71,58 @@ func TestParseTimeZoneRejectsNonIANANames(t *testing.T) {
 		assert.ErrorIs(t, err, apperr.InvalidTimeZone, "name %q", name)
 	}
 }
+
+func TestNormalizeCodeAcceptsArabicAndEastAsianKeyboardForms(t *testing.T) {
+	for _, typed := range []string{"K7Mـ4QX", "Ｋ７Ｍ－４ＱＸ"} {
+		assert.Equal(t, "K7M4QX", input.NormalizeCode(typed), "typed %q", typed)
+	}
+}
+
+func TestParseEmailNormalizesRightToLeftInput(t *testing.T) {
+	for _, typed := range []string{"amina19\u200e@\u200fexample.com", "amina١٩@example.com", "amina۱۹@example.com"} {
+		email, err := input.ParseEmail(typed)
+		require.NoError(t, err)
+		assert.Equal(t, "amina19@example.com", email, "typed %+q", typed)
+	}
+}
+
+func TestParseEmailRejectsUndeliverableForms(t *testing.T) {
+	for _, typed := range []string{"amina\u00a0b@example.com", "amina@example.com،", "amina@example.com!", "a@[192.0.2.1]"} {
+		_, err := input.ParseEmail(typed)
+		assert.ErrorIs(t, err, apperr.InvalidEmail, "typed %+q", typed)
+	}
+}
+
+func TestParseEmailAcceptsInternationalizedAddresses(t *testing.T) {
+	for _, expected := range []string{"amina@müller.de", "أمينة@مثال.السعودية", "a@उदाहरण.भारत", "o'neil@my-host.co.uk"} {
+		email, err := input.ParseEmail(expected)
+		require.NoError(t, err)
+		assert.Equal(t, expected, email)
+	}
+}
+
+func TestParseDisplayNameTrimsPastedDirectionMarks(t *testing.T) {
+	name, err := input.ParseDisplayName("\ufeff\u200f أمينة \u200e\u200b")
+	require.NoError(t, err)
+	assert.Equal(t, "أمينة", name)
+}
+
+func TestParseDisplayNameKeepsSequencesThatEndInAnInvisibleCharacter(t *testing.T) {
+	for sequence, expected := range map[string]string{
+		"variation selector": "Amina \u2764\ufe0f",
+		"Malayalam joiner":   "അവന്\u200d",
+		"flag tags":          "\U0001F3F4\U000E0067\U000E0062\U000E0077\U000E006C\U000E0073\U000E007F",
+		"joined emoji":       "👨\u200d👩\u200d👧",
+	} {
+		name, err := input.ParseDisplayName(expected)
+		require.NoError(t, err, sequence)
+		assert.Equal(t, expected, name, sequence)
+	}
+}
+
+func TestParseDisplayNameRejectsNamesThatRenderBlank(t *testing.T) {
+	for _, typed := range []string{"\ufe0f", "\u2800\u2800", "\u200d \ufe0f"} {
+		_, err := input.ParseDisplayName(typed)
+		assert.ErrorIs(t, err, apperr.InvalidName, "typed %+q", typed)
+	}
+}

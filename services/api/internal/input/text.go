@@ -3,6 +3,7 @@ package input
 
 import (
 	"net/mail"
+	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -15,14 +16,25 @@ const (
 	maxEmailBytes        = 254
 	maxDisplayNameLength = 30
 	maxGroupNameLength   = 40
+
+	// paddingCharacters are the direction marks and zero-width spaces that pasted text carries.
+	// Joiners, variation selectors and tags are not padding: they can end an emoji or a letter.
+	paddingCharacters = "\u061C\u200B\u200E\u200F\u2060\uFEFF"
+	blankBraille      = '\u2800'
 )
 
-// ParseEmail returns the trimmed, lower-cased address.
+var (
+	formatCharacterPattern = regexp.MustCompile(`\p{Cf}`)
+	// emailPattern narrows RFC 5322, which admits Unicode spaces, domain literals and punctuation in a domain.
+	emailPattern = regexp.MustCompile(`^[^\pZ@]+@[\pL\pM\pN-]+(\.[\pL\pM\pN-]+)+$`)
+)
+
+// ParseEmail returns the trimmed, lower-cased address, with ASCII digits and without direction marks.
 func ParseEmail(typed string) (string, error) {
-	email := strings.ToLower(strings.TrimFunc(typed, isInvisible))
+	email := formatCharacterPattern.ReplaceAllString(convertToASCII(typed), "")
+	email = strings.ToLower(strings.TrimSpace(email))
 	address, err := mail.ParseAddress(email)
-	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || address.Address != email || len(email) > maxEmailBytes || !strings.Contains(domain, ".") {
+	if err != nil || address.Address != email || len(email) > maxEmailBytes || !emailPattern.MatchString(email) {
 		return "", apperr.New(apperr.InvalidEmail, "email %.64q is not of the form name@example.com", typed).WithField("email")
 	}
 	return email, nil
@@ -48,7 +60,7 @@ func ParseTimeZone(name string) (rules.Zone, error) {
 }
 
 func parseName(field, typed string, maxLength int) (string, error) {
-	name := strings.TrimSpace(typed)
+	name := strings.TrimFunc(typed, isPadding)
 	var failure *apperr.Error
 	switch length := utf8.RuneCountInString(name); {
 	case strings.TrimFunc(name, isInvisible) == "":
@@ -63,8 +75,13 @@ func parseName(field, typed string, maxLength int) (string, error) {
 	return "", failure.WithField(field)
 }
 
+func isPadding(character rune) bool {
+	return unicode.IsSpace(character) || strings.ContainsRune(paddingCharacters, character)
+}
+
 func isInvisible(character rune) bool {
-	return unicode.In(character, unicode.White_Space, unicode.Cf, unicode.Other_Default_Ignorable_Code_Point)
+	return character == blankBraille || unicode.In(character,
+		unicode.White_Space, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
 }
 
 // isForbiddenInName permits joiners and direction marks, which Persian names and emoji need.

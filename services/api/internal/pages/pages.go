@@ -7,11 +7,11 @@ import (
 	"encoding/base64"
 	"fmt"
 	"html/template"
-	"regexp"
-	"strings"
+	"net/url"
 
 	"github.com/gofiber/fiber/v3"
 
+	"sahar/api/internal/input"
 	"sahar/api/internal/locale"
 )
 
@@ -22,9 +22,6 @@ var (
 	stylesheet string
 
 	contentSecurityPolicy = buildContentSecurityPolicy()
-
-	friendCodePattern = regexp.MustCompile(`^[2-9A-HJKMNP-Z]{6}$`)
-	groupCodePattern  = regexp.MustCompile(`^[2-9A-HJKMNP-Z]{8}$`)
 )
 
 // page holds one parsed template per language.
@@ -41,24 +38,27 @@ type templateData struct {
 // Register adds the pages' GET routes to router. The language comes from the lang query
 // parameter, then from Accept-Language.
 func Register(router fiber.Router, supportEmail string) {
-	data := templateData{Stylesheet: template.CSS(stylesheet), SupportEmail: supportEmail} //nolint:gosec // The stylesheet is an embedded file.
+	//nolint:gosec // The stylesheet is an embedded file.
+	data := templateData{Stylesheet: template.CSS(stylesheet), SupportEmail: supportEmail}
 	for _, name := range []string{"terms", "privacy", "delete-account"} {
 		document := mustParsePage(name)
 		router.Get("/"+name, func(c fiber.Ctx) error { return document.render(c, data) })
 	}
-	router.Get("/invite/friend/:code", newInviteHandler("friend", friendCodePattern, data))
-	router.Get("/invite/group/:code", newInviteHandler("group", groupCodePattern, data))
+	router.Get("/invite/friend/:code", newInviteHandler("friend", input.IsFriendCode, data))
+	router.Get("/invite/group/:code", newInviteHandler("group", input.IsInviteCode, data))
 }
 
 // newInviteHandler checks only the format of the code: a lookup would let an unauthenticated
 // client enumerate valid codes.
-func newInviteHandler(kind string, codePattern *regexp.Regexp, baseData templateData) fiber.Handler {
+func newInviteHandler(kind string, isWellFormed func(code string) bool, baseData templateData) fiber.Handler {
 	invite, invalidInvite := mustParsePage("invite"), mustParsePage("invalid-invite")
 	return func(c fiber.Ctx) error {
 		c.Set(fiber.HeaderXRobotsTag, "noindex")
 		data := baseData
-		code := strings.ToUpper(c.Params("code"))
-		if !codePattern.MatchString(code) {
+		// A messenger may include the sentence's punctuation or a direction mark in the link.
+		segment, err := url.PathUnescape(c.Params("code"))
+		code := input.NormalizeCode(segment)
+		if err != nil || !isWellFormed(code) {
 			return invalidInvite.render(c.Status(fiber.StatusNotFound), data)
 		}
 		data.InviteKind, data.InviteCode = kind, code

@@ -97,3 +97,9 @@ func TestContentSecurityPolicyAllowsOnlyServedStylesheet(t *testing.T) {
 	assert.Contains(t, response.header.Get("Content-Security-Policy"),
 		"default-src 'none'; style-src 'sha256-"+base64.StdEncoding.EncodeToString(digest[:])+"';")
 }
+
+func TestInviteIgnoresPunctuationThatAMessengerAppendedToTheLink(t *testing.T) {
+	for _, suffix := range []string{".", ")", "%E2%80%8F", "%D8%8C"} {
+		assert.Contains(t, getPage(t, "/invite/friend/K7M4QX"+suffix, "").body, `"sahar://invite/friend/K7M4QX"`, suffix)
+	}
+}
