@@ -206,3 +206,24 @@ func TestSignInAndCountingWorkWithoutRedis(t *testing.T) {
 
 	assert.Equal(t, 9, getLastDay(device.addTaps(9)).Count)
 }
+
+func TestFailedResendKeepsTheMailedCodeValid(t *testing.T) {
+	server := startServer(t)
+	device := server.newAnonymousClient()
+	code := device.obtainCode()
+	server.Inbox.Close()
+
+	device.requestCode(testEmail).requireError(http.StatusServiceUnavailable, "mail_unavailable")
+
+	device.verifyCode(code).requireSuccess()
+}
+
+func TestSignInMailDefaultsToTheAccountsLanguage(t *testing.T) {
+	server := startServer(t)
+	user := server.signIn(testEmail)
+	user.post("/journey", object{"displayName": "Amina", "timeZone": "UTC", "language": "ar"}).requireSuccess()
+
+	expected := locale.Arabic.FormatSignInCode(user.obtainCode()).Title
+
+	assert.Equal(t, expected, server.Inbox.ListMessages(testEmail)[0].Subject)
+}

@@ -22,12 +22,6 @@ import (
 const (
 	codeLifetime       = 10 * time.Minute
 	maxAttemptsPerCode = 5
-	codesPerHour       = 5
-	failuresPerDay     = 20
-	// The per-email ceilings are higher, so that one stranger cannot lock an account.
-	emailCeilingFactor = 10
-	usersPerNetwork    = 300
-	ipv6NetworkBits    = 64
 )
 
 // RegisterJobs adds the deletion of expired sign-in records to the queue.
@@ -38,43 +32,46 @@ func (s *Service) RegisterJobs() {
 // DeleteExpiredRecords deletes the codes and rate limit counters that have expired.
 func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Now()
-	return errors.Join(db.Exec(`DELETE FROM sign_in_codes WHERE expires_at <= ?`, now).Error, ratelimit.DeleteExpired(db, now))
+	err := db.Exec(`DELETE FROM sign_in_codes WHERE expires_at <= ?`, now).Error
+	return errors.Join(err, ratelimit.DeleteExpired(db, now))
 }
 
-// RequestCode mails a new code, which replaces the previous one.
+// RequestCode mails a new code. It replaces the previous one only after the mail is accepted, so a
+// failed resend leaves the user with a valid code.
 func (s *Service) RequestCode(ctx context.Context, request contract.CodeRequest, clientIP netip.Addr) error {
 	email, err := input.ParseEmail(request.Email)
 	if err != nil {
 		return err
 	}
-	db, now, network := s.DB.WithContext(ctx), s.Now(), formatNetwork(clientIP)
-	limits := []ratelimit.Limit{
-		{Name: "codes per email and address", Subject: email + " " + network, MaxHits: codesPerHour, Window: time.Hour},
-		{Name: "codes per email", Subject: email, MaxHits: codesPerHour * emailCeilingFactor, Window: time.Hour},
-		{Name: "codes per address", Subject: network, MaxHits: codesPerHour * usersPerNetwork, Window: time.Hour},
+	db, now := s.DB.WithContext(ctx), s.Now()
+	language, err := selectMailLanguage(db, email, request.Language)
+	if err != nil {
+		return err
 	}
+	limits := listCodeLimits(email, clientIP)
 	if err := ratelimit.Consume(db, now, apperr.TooManyCodes, limits...); err != nil {
 		return err
 	}
 	code := input.GenerateSignInCode()
-	storedLanguage, err := database.QueryValue[string](db, `
-		INSERT INTO sign_in_codes (email, code_hash, attempt_count, expires_at) VALUES (@email, @hash, 0, @expiresAt)
-		ON CONFLICT (email) DO UPDATE SET code_hash = excluded.code_hash, attempt_count = 0, expires_at = excluded.expires_at
-		RETURNING coalesce((SELECT language FROM users WHERE users.email = @email), '')`,
-		database.Params{"email": email, "hash": s.hashCode(email, code), "expiresAt": now.Add(codeLifetime)})
-	if err != nil {
-		return err
-	}
-	language := locale.Match(storedLanguage)
-	if request.Language != nil {
-		language = locale.Language(*request.Language)
-	}
 	text := language.FormatSignInCode(code)
 	if err := s.Mailer.Send(ctx, mail.Message{To: email, Subject: text.Title, Body: text.Body}); err != nil {
 		cause := errors.Join(err, ratelimit.Refund(db, limits...))
 		return apperr.New(apperr.MailUnavailable, "the SMTP server did not accept the sign-in mail").WithCause(cause)
 	}
-	return nil
+	return db.Exec(`
+		INSERT INTO sign_in_codes (email, code_hash, attempt_count, expires_at) VALUES (?, ?, 0, ?)
+		ON CONFLICT (email) DO UPDATE
+		SET code_hash = excluded.code_hash, attempt_count = 0, expires_at = excluded.expires_at`,
+		email, s.hashCode(email, code), now.Add(codeLifetime)).Error
+}
+
+// selectMailLanguage prefers the requested language, then the account's, then English.
+func selectMailLanguage(db *gorm.DB, email string, requested *contract.Language) (locale.Language, error) {
+	if requested != nil {
+		return locale.Language(*requested), nil
+	}
+	stored, _, err := database.QueryRow[string](db, `SELECT language FROM users WHERE email = ?`, email)
+	return locale.Match(stored), err
 }
 
 // VerifyCode redeems the code and creates a session.
@@ -84,10 +81,7 @@ func (s *Service) VerifyCode(ctx context.Context, request contract.CodeVerificat
 		return contract.SignIn{}, err
 	}
 	db, now := s.DB.WithContext(ctx), s.Now()
-	limits := []ratelimit.Limit{
-		{Name: "failed attempts per email and address", Subject: email + " " + formatNetwork(clientIP), MaxHits: failuresPerDay, Window: 24 * time.Hour},
-		{Name: "failed attempts per email", Subject: email, MaxHits: failuresPerDay * emailCeilingFactor, Window: 24 * time.Hour},
-	}
+	limits := listFailureLimits(email, clientIP)
 	if err := ratelimit.Consume(db, now, apperr.TooManyAttempts, limits...); err != nil {
 		return contract.SignIn{}, err
 	}
@@ -102,13 +96,13 @@ func (s *Service) VerifyCode(ctx context.Context, request contract.CodeVerificat
 
 // redeemCode counts the attempt before comparing, so concurrent guesses share the same allowance.
 func redeemCode(db *gorm.DB, now time.Time, email string, codeHash []byte) error {
-	attemptCount, isLive, err := database.QueryRow[int](db, `
+	attemptCount, isFound, err := database.QueryRow[int](db, `
 		UPDATE sign_in_codes SET attempt_count = attempt_count + 1 WHERE email = ? AND expires_at > ?
 		RETURNING attempt_count`, email, now)
 	switch {
 	case err != nil:
 		return err
-	case !isLive:
+	case !isFound:
 		return apperr.New(apperr.CodeExpired, "no unused code younger than %s exists for this email", codeLifetime).WithField("code")
 	case attemptCount > maxAttemptsPerCode:
 		return apperr.New(apperr.TooManyAttempts, "a code allows %d attempts", maxAttemptsPerCode)
@@ -124,13 +118,4 @@ func (s *Service) hashCode(email, code string) []byte {
 	mac := hmac.New(sha256.New, s.secret)
 	mac.Write([]byte("sign-in code\x00" + email + "\x00" + code))
 	return mac.Sum(nil)
-}
-
-// formatNetwork treats an IPv6 /64 as one address, because one subscriber controls all of it.
-func formatNetwork(address netip.Addr) string {
-	address = address.Unmap()
-	if address.Is6() {
-		return netip.PrefixFrom(address, ipv6NetworkBits).Masked().String()
-	}
-	return address.String()
 }
