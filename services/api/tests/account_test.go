@@ -123,3 +123,26 @@ func TestDeletionRemovesEmptyGroupWithItsPhoto(t *testing.T) {
 	assert.Zero(t, server.countRows("groups"))
 	server.waitForBucketSize(0)
 }
+
+func TestFriendsCanDeleteTheirAccountsConcurrently(t *testing.T) {
+	users := startServer(t).createUsers(12)
+	for index, user := range users {
+		user.befriend(users[index+1:]...)
+	}
+
+	tally := tallyConcurrently(len(users), func(index int) response { return users[index].delete("/account") })
+
+	assert.Equal(t, map[string]int{succeeded: len(users)}, tally)
+}
+
+func TestDeletionRemovesPurchasesWithTheirLastHolder(t *testing.T) {
+	server := startServer(t)
+	users := server.createUsers(2)
+	users[1].submitReceipt(users[0].subscribe()).requireSuccess()
+
+	users[0].delete("/account").requireSuccess()
+	require.True(t, users[1].getAccount().IsPremium)
+	users[1].delete("/account").requireSuccess()
+
+	assert.Zero(t, server.countRows("purchases"))
+}

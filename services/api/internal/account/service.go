@@ -19,6 +19,10 @@ import (
 	"sahar/api/internal/rules"
 )
 
+// deletionLockKey serializes account deletions. The cascades of two related users delete the same
+// rows in opposite orders, which deadlocks.
+const deletionLockKey = "account deletion"
+
 // Service implements the account operations.
 type Service struct {
 	platform.Dependencies
@@ -127,6 +131,9 @@ func updateUser(tx *gorm.DB, userID uuid.UUID, changes contract.AccountChanges) 
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	var audience platform.Audience
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := database.LockKey(tx, deletionLockKey); err != nil {
+			return err
+		}
 		if err := database.LockUsers(tx, userID); err != nil {
 			return err
 		}
