@@ -216,3 +216,16 @@ func TestReportNeedsExactlyOneSubject(t *testing.T) {
 	user.post("/reports", object{"reason": "other"}).requireError(http.StatusBadRequest, "invalid_request")
 	user.post("/reports", object{"reason": "other", "userId": user.ID, "groupId": user.ID}).requireError(http.StatusBadRequest, "invalid_request")
 }
+
+func TestBlockingAndUnblockingKeepsTheDeclineCooldown(t *testing.T) {
+	users := startServer(t).createUsers(2)
+	requester, addressee := users[0], users[1]
+	addressee.post(requester.openRequest(addressee)+"/decline", nil).requireSuccess()
+	requester.put("/blocks/"+addressee.ID.String(), nil).requireSuccess()
+	require.Empty(t, requester.getCircle().OutgoingRequests)
+	requester.delete("/blocks/" + addressee.ID.String()).requireSuccess()
+
+	requester.requestFriend(addressee).requireSuccess()
+
+	assert.Empty(t, addressee.getCircle().IncomingRequests)
+}

@@ -72,3 +72,32 @@ func TestMutedGroupDeliversNothing(t *testing.T) {
 	assert.Empty(t, member.listUnseenNudges())
 	assert.Empty(t, member.waitForPushes())
 }
+
+func TestEndedMembershipWithdrawsTheGroupsNudges(t *testing.T) {
+	for name, endMembership := range map[string]func(path string, owner, member *client) response{
+		"leave":        func(path string, _, member *client) response { return member.post(path+"/leave", nil) },
+		"delete group": func(path string, owner, _ *client) response { return owner.delete(path) },
+		"remove member": func(path string, owner, member *client) response {
+			return owner.delete(path + "/members/" + member.ID.String())
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			path, owner, member := startServer(t).createFamily()
+			owner.nudgeGroup(path)
+
+			endMembership(path, owner, member).requireSuccess()
+
+			assert.Empty(t, member.listUnseenNudges())
+		})
+	}
+}
+
+func TestAnotherMembersDepartureKeepsTheGroupsNudges(t *testing.T) {
+	users := startServer(t).createUsers(3)
+	path := users[0].createGroup(users[1:]...)
+	users[0].nudgeGroup(path)
+
+	users[1].post(path+"/leave", nil).requireSuccess()
+
+	assert.Len(t, users[2].listUnseenNudges(), 1)
+}

@@ -9,6 +9,7 @@ import (
 	"sahar/api/internal/apperr"
 	"sahar/api/internal/contract"
 	"sahar/api/internal/database"
+	"sahar/api/internal/nudge"
 	"sahar/api/internal/platform"
 )
 
@@ -30,21 +31,32 @@ func (s *Service) BlockUser(ctx context.Context, userID, blockedID uuid.UUID) er
 		if wereFriends, err = deleteFriendship(tx, userID, blockedID); err != nil {
 			return err
 		}
-		if hadRequest, err = deleteRequests(tx, userID, blockedID); err != nil {
+		if hadRequest, err = withdrawRequests(tx, userID, blockedID); err != nil {
 			return err
 		}
-		return tx.Exec(`
-			WITH withdrawn AS (
-				UPDATE nudges SET is_seen = true, is_pushed = true
-				WHERE (from_user_id, to_user_id) IN ((@userID, @otherID), (@otherID, @userID)) AND NOT is_seen
-			)
-			INSERT INTO blocks (blocker_id, blocked_id) VALUES (@userID, @otherID) ON CONFLICT DO NOTHING`,
-			newPairParams(userID, blockedID)).Error
+		if err := nudge.WithdrawBetweenUsers(tx, userID, blockedID); err != nil {
+			return err
+		}
+		return tx.Exec(`INSERT INTO blocks (blocker_id, blocked_id) VALUES (?, ?) ON CONFLICT DO NOTHING`,
+			userID, blockedID).Error
 	})
 	if err == nil && (wereFriends || hadRequest) {
 		s.Hub.Publish(platform.CircleChanged, userID, blockedID)
 	}
 	return err
+}
+
+// withdrawRequests deletes the pair's open requests. A declined one is only hidden, to keep its cooldown.
+func withdrawRequests(tx *gorm.DB, userID, otherID uuid.UUID) (hadRequest bool, err error) {
+	return database.QueryValue[bool](tx, `
+		WITH deleted AS (
+			DELETE FROM friend_requests
+			WHERE (requester_id, addressee_id) IN `+bothDirections+` AND declined_at IS NULL RETURNING id
+		), hidden AS (
+			UPDATE friend_requests SET is_canceled = true
+			WHERE (requester_id, addressee_id) IN `+bothDirections+` AND declined_at IS NOT NULL RETURNING id
+		)
+		SELECT EXISTS (SELECT FROM deleted) OR EXISTS (SELECT FROM hidden)`, newPairParams(userID, otherID))
 }
 
 // UnblockUser removes a block. The friendship does not return.

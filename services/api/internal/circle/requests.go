@@ -18,6 +18,9 @@ import (
 const (
 	maxFriends      = 100
 	declineCooldown = 7 * 24 * time.Hour
+
+	// A declined request appears open to its requester during the cooldown, so that they are not told.
+	appearsOpenCondition = `(declined_at IS NULL OR declined_at > @cooldownStart)`
 )
 
 type pairState struct {
@@ -34,13 +37,13 @@ type pairState struct {
 const pairStateQuery = `
 	WITH outgoing AS (
 		SELECT is_canceled FROM friend_requests
-		WHERE requester_id = @userID AND addressee_id = @otherID AND (declined_at IS NULL OR declined_at > @cooldownStart)
+		WHERE requester_id = @userID AND addressee_id = @otherID AND ` + appearsOpenCondition + `
 	)
 	SELECT
-		EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ((@userID, @otherID), (@otherID, @userID))) AS is_blocked,
+		EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ` + bothDirections + `) AS is_blocked,
 		EXISTS (SELECT FROM friendships WHERE user_id = @userID AND friend_id = @otherID) AS are_friends,
 		EXISTS (SELECT FROM friend_requests WHERE requester_id = @otherID AND addressee_id = @userID
-			AND NOT is_canceled AND (declined_at IS NULL OR declined_at > @cooldownStart)) AS has_incoming_request,
+			AND NOT is_canceled AND ` + appearsOpenCondition + `) AS has_incoming_request,
 		EXISTS (SELECT FROM outgoing) AS has_outgoing_request,
 		EXISTS (SELECT FROM outgoing WHERE is_canceled) AS is_outgoing_canceled,
 		(SELECT count(*) FROM friendships WHERE user_id = @userID) AS friend_count,
@@ -183,7 +186,9 @@ func (s *Service) createFriendship(tx *gorm.DB, userID, otherID uuid.UUID, pair 
 	if pair.OtherFriendCount >= maxFriends {
 		return apperr.New(apperr.TheirFriendLimit, "the other user has the maximum of %d friends", maxFriends)
 	}
-	if _, err := deleteRequests(tx, userID, otherID); err != nil {
+	err := tx.Exec(`DELETE FROM friend_requests WHERE (requester_id, addressee_id) IN `+bothDirections,
+		newPairParams(userID, otherID)).Error
+	if err != nil {
 		return err
 	}
 	now := s.Now()

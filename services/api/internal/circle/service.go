@@ -21,13 +21,12 @@ type Service struct {
 	platform.Dependencies
 }
 
-// A declined request stays in the requester's list for the cooldown, so that they are not told.
 const requestsQuery = `
 	SELECT requests.id, users.id AS user_id, display_name, addressee_id = @userID AS is_incoming
 	FROM friend_requests requests
 	JOIN users ON users.id = CASE WHEN addressee_id = @userID THEN requester_id ELSE addressee_id END
 	WHERE (addressee_id = @userID AND declined_at IS NULL)
-		OR (requester_id = @userID AND NOT is_canceled AND (declined_at IS NULL OR declined_at > @cooldownStart))
+		OR (requester_id = @userID AND NOT is_canceled AND ` + appearsOpenCondition + `)
 	ORDER BY lower(display_name), users.id`
 
 type requestRow struct {
@@ -106,18 +105,15 @@ func (s *Service) lockPair(ctx context.Context, userID, otherID uuid.UUID, chang
 	})
 }
 
+// bothDirections lists the pair of newPairParams in each order, for an SQL IN clause.
+const bothDirections = `((@userID, @otherID), (@otherID, @userID))`
+
 func newPairParams(userID, otherID uuid.UUID) database.Params {
 	return database.Params{"userID": userID, "otherID": otherID}
 }
 
 func deleteFriendship(tx *gorm.DB, userID, otherID uuid.UUID) (wereFriends bool, err error) {
-	result := tx.Exec(`DELETE FROM friendships WHERE (user_id, friend_id) IN ((@userID, @otherID), (@otherID, @userID))`,
-		newPairParams(userID, otherID))
-	return result.RowsAffected > 0, result.Error
-}
-
-func deleteRequests(tx *gorm.DB, userID, otherID uuid.UUID) (hadRequest bool, err error) {
-	result := tx.Exec(`DELETE FROM friend_requests WHERE (requester_id, addressee_id) IN ((@userID, @otherID), (@otherID, @userID))`,
+	result := tx.Exec(`DELETE FROM friendships WHERE (user_id, friend_id) IN `+bothDirections,
 		newPairParams(userID, otherID))
 	return result.RowsAffected > 0, result.Error
 }

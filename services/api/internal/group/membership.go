@@ -11,6 +11,7 @@ import (
 	"sahar/api/internal/contract"
 	"sahar/api/internal/database"
 	"sahar/api/internal/input"
+	"sahar/api/internal/nudge"
 	"sahar/api/internal/platform"
 	"sahar/api/internal/ratelimit"
 )
@@ -125,6 +126,9 @@ func deleteMember(tx *gorm.DB, group membership, memberID uuid.UUID) error {
 	}
 	if memberID == group.OwnerID {
 		return apperr.New(apperr.OwnerCannotLeave, "user %s owns group %s", memberID, group.ID)
+	}
+	if err := nudge.WithdrawFromGroup(tx, group.ID, memberID); err != nil {
+		return err
 	}
 	return tx.Exec(`DELETE FROM group_members WHERE group_id = ? AND user_id = ?`, group.ID, memberID).Error
 }

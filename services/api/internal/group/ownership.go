@@ -11,6 +11,7 @@ import (
 	"sahar/api/internal/contract"
 	"sahar/api/internal/database"
 	"sahar/api/internal/input"
+	"sahar/api/internal/nudge"
 	"sahar/api/internal/platform"
 )
 
@@ -113,6 +114,9 @@ func (s *Service) DeleteGroup(ctx context.Context, userID, groupID uuid.UUID) er
 
 func deleteGroup(tx *gorm.DB, group membership) error {
 	if err := discardPhoto(tx, group.ID, group.PhotoVersion); err != nil {
+		return err
+	}
+	if err := nudge.WithdrawFromGroup(tx, group.ID, group.MemberIDs...); err != nil {
 		return err
 	}
 	return tx.Exec(`DELETE FROM groups WHERE id = ?`, group.ID).Error
