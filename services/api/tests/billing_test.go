@@ -216,3 +216,31 @@ func TestFailedTrialReminderStaysDue(t *testing.T) {
 
 	assert.Equal(t, 1, server.countRows("purchases WHERE NOT is_reminder_sent"))
 }
+
+func TestLateResubscriptionOnAnotherAccountStartsAtThePurchaseInstant(t *testing.T) {
+	server := startServer(t)
+	users := server.createUsers(2)
+	users[0].subscribe()
+	expectedOldPeriods := users[0].getJourney().PremiumPeriods
+	server.advanceClock(30 * oneDay)
+	purchasedAt, receipt := server.Clock.Now(), users[0].issueReceipt(fakestore.Order{})
+	server.advanceClock(3 * oneDay)
+
+	users[1].submitReceipt(receipt).requireSuccess()
+
+	assert.Equal(t, expectedOldPeriods, users[0].getJourney().PremiumPeriods)
+	assert.WithinDuration(t, purchasedAt, users[1].getJourney().PremiumPeriods[0].StartsAt, 0)
+}
+
+func TestTrialReminderIsSkippedAfterAPaidPurchase(t *testing.T) {
+	server := startServer(t)
+	user := server.createUser("Amina")
+	user.subscribe()
+	server.advanceClock(oneDay)
+	user.subscribe()
+	server.advanceClock(5 * oneDay)
+
+	require.NoError(t, server.Billing.SendTrialReminders(t.Context()))
+
+	assert.Empty(t, server.Inbox.ListMessages(user.Email))
+}

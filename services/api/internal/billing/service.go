@@ -80,9 +80,17 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, submissio
 }
 
 type subscriptionState struct {
-	IsKnown  bool
-	HolderID *uuid.UUID
+	IsKnown bool
+	// HadLapsed means that every stored purchase expired before the submitted one began.
+	HadLapsed bool
+	HolderID  *uuid.UUID
 }
+
+const subscriptionStateQuery = `
+	SELECT count(*) > 0 AS is_known, (max(expires_at) < @PurchasedAt) IS TRUE AS had_lapsed,
+		(SELECT user_id FROM subscription_holders
+			WHERE subscription_id = @SubscriptionID AND ends_at IS NULL) AS holder_id
+	FROM purchases WHERE subscription_id = @SubscriptionID`
 
 const purchaseStatement = `
 	INSERT INTO purchases AS stored (subscription_id, purchased_at, expires_at, product_id, in_trial, signed_at)
@@ -97,10 +105,7 @@ func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder
 	if err := database.LockKey(tx, purchase.SubscriptionID); err != nil {
 		return entitlement, nil, err
 	}
-	state, err := database.QueryValue[subscriptionState](tx, `
-		SELECT EXISTS (SELECT FROM purchases WHERE subscription_id = @SubscriptionID) AS is_known,
-			(SELECT user_id FROM subscription_holders WHERE subscription_id = @SubscriptionID AND ends_at IS NULL) AS holder_id`,
-		purchase)
+	state, err := database.QueryValue[subscriptionState](tx, subscriptionStateQuery, purchase)
 	if err != nil {
 		return entitlement, nil, err
 	}
@@ -121,6 +126,9 @@ func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder
 		err = assignHolder(tx, purchase.SubscriptionID, userID, nil)
 	case keepHolder:
 		err = apperr.New(apperr.InvalidReceipt, "keepHolder is true and the caller does not hold the subscription").WithField("receipt")
+	case state.HadLapsed:
+		// A new purchase rather than a restore, so no part of its period belongs to the previous holder.
+		err = assignHolder(tx, purchase.SubscriptionID, userID, &purchase.PurchasedAt)
 	case entitlement.ExpiresAt.After(now):
 		err = assignHolder(tx, purchase.SubscriptionID, userID, &now)
 	default:

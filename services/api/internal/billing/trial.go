@@ -31,7 +31,9 @@ const endingTrialsQuery = `
 	SELECT subscription_id, purchased_at, expires_at, email, language, calendar
 	FROM purchases JOIN subscription_holders holders USING (subscription_id)
 	JOIN users ON users.id = holders.user_id JOIN journeys ON journeys.user_id = users.id
-	WHERE in_trial AND NOT is_reminder_sent AND expires_at > ? AND expires_at <= ? AND holders.ends_at IS NULL`
+	WHERE in_trial AND NOT is_reminder_sent AND expires_at > ? AND expires_at <= ? AND holders.ends_at IS NULL
+		AND NOT EXISTS (SELECT FROM purchases later
+			WHERE later.subscription_id = purchases.subscription_id AND later.purchased_at > purchases.purchased_at)`
 
 // RegisterJobs adds the trial reminder to the queue. It sweeps PostgreSQL rather than scheduling
 // one task per trial, so a purchase made while Redis is down still gets its reminder.
@@ -39,7 +41,8 @@ func (s *Service) RegisterJobs() {
 	s.Queue.HandlePeriodic("billing.remind-trials", trialSweepInterval, s.SendTrialReminders)
 }
 
-// SendTrialReminders mails each user whose trial ends within trialReminderLeadTime, once.
+// SendTrialReminders mails each user whose trial ends within trialReminderLeadTime, once,
+// unless they have already bought a plan.
 func (s *Service) SendTrialReminders(ctx context.Context) error {
 	now := s.Now()
 	trials, err := database.QueryRows[endingTrial](s.DB.WithContext(ctx), endingTrialsQuery, now, now.Add(trialReminderLeadTime))
