@@ -75,3 +75,8 @@ func TestNameIsBidiIsolated(t *testing.T) {
 func TestPlaceholderInNameStaysLiteral(t *testing.T) {
 	assert.Contains(t, locale.English.FormatGroupNudge("{group} %s", "Family").Body, "{group} %s")
 }
+
+func TestArabicTrialEndingUsesArabicIndicDigits(t *testing.T) {
+	endsAt := time.Date(2027, time.June, 17, 0, 0, 0, 0, time.UTC)
+	assert.Contains(t, locale.Arabic.FormatTrialEnding(endsAt).Title, "١٧ يونيو")
+}

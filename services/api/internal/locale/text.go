@@ -4,9 +4,11 @@ import (
 	_ "embed"
 	"encoding/json"
 	"fmt"
-	"strconv"
 	"strings"
 	"time"
+
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
 )
 
 // Text is the subject and body of a mail, or the title and body of a push notification.
@@ -42,7 +44,7 @@ func (l Language) FormatSignInCode(code string) Text {
 func (l Language) FormatTrialEnding(endsAt time.Time) Text {
 	messages := l.getCatalog()
 	return messages.TrialEnding.interpolate(
-		"{day}", strconv.Itoa(endsAt.Day()),
+		"{day}", message.NewPrinter(language.Make(string(l))).Sprint(endsAt.Day()),
 		"{month}", messages.Months[endsAt.Month()-time.January],
 	)
 }
