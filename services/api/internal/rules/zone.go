@@ -2,34 +2,19 @@ package rules
 
 import (
 	"fmt"
-	"regexp"
-	"sync"
 	"time"
-	_ "time/tzdata" // Release images need no zoneinfo directory.
 )
 
 // Zone is an IANA time zone that is encoded as its name.
 type Zone struct{ *time.Location }
 
-var (
-	zonesByName sync.Map
-	// time.LoadLocation also resolves file names such as "localtime" and "posix/UTC", which the
-	// app's zone database lacks. Every segment of an IANA name starts with a capital letter.
-	zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
-)
-
-// LoadZone returns the cached zone with the given IANA name.
+// LoadZone returns the zone with the given IANA name, from the embedded table.
 func LoadZone(name string) (Zone, error) {
-	if cached, ok := zonesByName.Load(name); ok {
-		return cached.(Zone), nil
+	location, isKnown := locationsByName[name]
+	if !isKnown {
+		return Zone{}, fmt.Errorf("timeZone %.64q is not an IANA time zone", name)
 	}
-	if name != "Local" && name != "Factory" && zoneNamePattern.MatchString(name) {
-		if location, err := time.LoadLocation(name); err == nil {
-			zonesByName.Store(name, Zone{location})
-			return Zone{location}, nil
-		}
-	}
-	return Zone{}, fmt.Errorf("timeZone %.64q is not an IANA time zone", name)
+	return Zone{location}, nil
 }
 
 // MarshalText implements encoding.TextMarshaler.
