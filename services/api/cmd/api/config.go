@@ -22,13 +22,14 @@ const (
 )
 
 type releaseConfig struct {
-	ListenHost string `env:"LISTEN_HOST"`
-	Port       string `env:"PORT" envDefault:"8080"`
-	App        app.Config
-	Database   database.Config
-	Mail       mail.Config
-	Push       push.Config
-	Photo      photo.Config
+	ListenHost     string `env:"LISTEN_HOST"`
+	Port           string `env:"PORT" envDefault:"8080"`
+	MonitorAddress string `env:"MONITOR_ADDRESS" envDefault:"127.0.0.1:9090"`
+	App            app.Config
+	Database       database.Config
+	Mail           mail.Config
+	Push           push.Config
+	Photo          photo.Config
 }
 
 func parseConfig(environment map[string]string) (releaseConfig, error) {

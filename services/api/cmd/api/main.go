@@ -93,6 +93,11 @@ func runServer(ctx context.Context, logger *slog.Logger) (err error) {
 	if err != nil {
 		return err
 	}
+	monitorServer, err := server.Metrics.StartServer(ctx, config.MonitorAddress)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, monitorServer.Close()) }()
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(config.ListenHost, config.Port))
 	if err != nil {
 		return err

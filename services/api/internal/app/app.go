@@ -22,6 +22,7 @@ import (
 	"sahar/api/internal/jobs"
 	"sahar/api/internal/journey"
 	"sahar/api/internal/mail"
+	"sahar/api/internal/monitor"
 	"sahar/api/internal/nudge"
 	"sahar/api/internal/pages"
 	"sahar/api/internal/photo"
@@ -60,7 +61,8 @@ type Adapters struct {
 // App is an assembled server. An entry point may add routes to Router before Serve.
 type App struct {
 	httpapi.Services
-	Router *fiber.App
+	Router  *fiber.App
+	Metrics *monitor.Metrics
 
 	dependencies platform.Dependencies
 }
@@ -94,7 +96,8 @@ func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
 	services.Groups.RegisterJobs()
 	services.Billing.RegisterJobs()
 
-	router := httpapi.NewRouter(adapters.Logger, config.TrustedProxies)
+	metrics := monitor.NewMetrics(adapters.Database.Pool, hub.CountSockets)
+	router := httpapi.NewRouter(adapters.Logger, metrics, config.TrustedProxies)
 	for _, middleware := range adapters.Middleware {
 		router.Use(middleware)
 	}
@@ -103,7 +106,7 @@ func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
 	}
 	router.Get("/ws", hub.NewHandler(services.Auth.AuthenticateSocket))
 	pages.Register(router, config.SupportEmail)
-	return &App{Services: services, Router: router, dependencies: dependencies}, nil
+	return &App{Services: services, Router: router, Metrics: metrics, dependencies: dependencies}, nil
 }
 
 func createServices(config Config, adapters Adapters, dependencies platform.Dependencies) httpapi.Services {

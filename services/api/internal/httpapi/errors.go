@@ -7,6 +7,7 @@ import (
 	"net/http"
 
 	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/requestid"
 	"gorm.io/gorm"
 
 	"sahar/api/internal/apperr"
@@ -61,7 +62,7 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		failure := classifyError(err)
 		response := responsesByCode[failure.Code]
 		if response.status >= http.StatusInternalServerError {
-			logger.ErrorContext(c.Context(), "request failed",
+			logger.ErrorContext(c.Context(), "request failed", "requestId", requestid.FromContext(c),
 				"method", c.Method(), "route", c.Route().Path, "code", string(failure.Code), "error", cmp.Or(failure.Cause, err))
 		}
 		body := contract.Error{Code: string(failure.Code), Message: response.message, Detail: failure.Detail}

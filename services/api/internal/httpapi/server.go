@@ -12,6 +12,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 	recoverer "github.com/gofiber/fiber/v3/middleware/recover"
+	"github.com/gofiber/fiber/v3/middleware/requestid"
 
 	"sahar/api/internal/account"
 	"sahar/api/internal/auth"
@@ -20,6 +21,7 @@ import (
 	"sahar/api/internal/contract"
 	"sahar/api/internal/group"
 	"sahar/api/internal/journey"
+	"sahar/api/internal/monitor"
 	"sahar/api/internal/nudge"
 	"sahar/api/internal/photo"
 	"sahar/api/internal/report"
@@ -53,7 +55,7 @@ type handlers struct {
 
 // NewRouter returns a Fiber app without routes. It reads the client's address from X-Forwarded-For
 // only on connections from trustedProxies.
-func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
+func NewRouter(logger *slog.Logger, metrics *monitor.Metrics, trustedProxies []string) *fiber.App {
 	router := fiber.New(fiber.Config{
 		BodyLimit:          photo.MaxUploadBytes,
 		ReadBufferSize:     maxHeaderBytes,
@@ -66,10 +68,10 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
 	})
-	router.Use(recoverer.New(recoverer.Config{
+	router.Use(requestid.New(), metrics.RecordRequest, recoverer.New(recoverer.Config{
 		EnableStackTrace: true,
-		StackTraceHandler: func(_ fiber.Ctx, value any) {
-			logger.Error("handler panicked", "value", fmt.Sprint(value), "stack", string(debug.Stack()))
+		StackTraceHandler: func(c fiber.Ctx, value any) {
+			logger.Error("handler panicked", "requestId", requestid.FromContext(c), "value", fmt.Sprint(value), "stack", string(debug.Stack()))
 		},
 	}))
 	return router

@@ -87,6 +87,16 @@ func (h *Hub) CloseUser(userID uuid.UUID) {
 	h.broadcastCommand(command{UserIDs: []uuid.UUID{userID}, ShouldClose: true})
 }
 
+// CountSockets returns the number of authenticated sockets on this instance.
+func (h *Hub) CountSockets() (socketCount int) {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	for _, sockets := range h.socketsByUserID {
+		socketCount += len(sockets)
+	}
+	return socketCount
+}
+
 // Close ends this instance's sockets with code 1001, flushes queued commands to Redis and
 // disconnects. It may be called more than once.
 func (h *Hub) Close() {
