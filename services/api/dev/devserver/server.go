@@ -3,6 +3,7 @@
 package devserver
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 
@@ -22,8 +23,8 @@ import (
 // SupportEmail receives reports.
 const SupportEmail = "support@example.com"
 
-// tokenSecret is too short for the release entry to accept.
-const tokenSecret = "development"
+// defaultTokenSecret is too short for the release entry to accept.
+const defaultTokenSecret = "development"
 
 // Config describes one dev server.
 type Config struct {
@@ -34,6 +35,8 @@ type Config struct {
 	TrustedProxies []string
 	Clock          *Clock
 	Logger         *slog.Logger
+	// TokenSecret, if set, lets a release instance accept this server's tokens.
+	TokenSecret string
 	// OnMail, if set, is called for each caught mail.
 	OnMail func(mail.Message)
 }
@@ -62,7 +65,7 @@ func New(ctx context.Context, config Config) (server *Server, err error) {
 		return nil, err
 	}
 	server.App, err = app.New(ctx, app.Config{
-		TokenSecret:    tokenSecret,
+		TokenSecret:    cmp.Or(config.TokenSecret, defaultTokenSecret),
 		PublicURL:      config.PublicURL,
 		SupportEmail:   SupportEmail,
 		RedisURL:       config.RedisURL,

@@ -3,7 +3,9 @@ package s3fake
 
 import (
 	"fmt"
+	"net/http"
 	"net/http/httptest"
+	"sync/atomic"
 
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
@@ -17,6 +19,8 @@ const bucketName = "sahar-photos"
 type Server struct {
 	// Config addresses the bucket. The server accepts any credentials.
 	Config photo.Config
+	// IsFailing makes the server answer every request with status 503.
+	IsFailing atomic.Bool
 
 	backend    *s3mem.Backend
 	httpServer *httptest.Server
@@ -28,18 +32,22 @@ func Start() (*Server, error) {
 	if err := backend.CreateBucket(bucketName); err != nil {
 		return nil, fmt.Errorf("create bucket %q: %w", bucketName, err)
 	}
-	httpServer := httptest.NewServer(gofakes3.New(backend).Server())
-	return &Server{
-		Config: photo.Config{
-			Bucket:          bucketName,
-			Region:          "us-east-1",
-			Endpoint:        httpServer.URL,
-			AccessKeyID:     "development",
-			SecretAccessKey: "development",
-		},
-		backend:    backend,
-		httpServer: httpServer,
-	}, nil
+	server, handler := &Server{backend: backend}, gofakes3.New(backend).Server()
+	server.httpServer = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if server.IsFailing.Load() {
+			writer.WriteHeader(http.StatusServiceUnavailable)
+			return
+		}
+		handler.ServeHTTP(writer, request)
+	}))
+	server.Config = photo.Config{
+		Bucket:          bucketName,
+		Region:          "us-east-1",
+		Endpoint:        server.httpServer.URL,
+		AccessKeyID:     "development",
+		SecretAccessKey: "development",
+	}
+	return server, nil
 }
 
 // ListKeys returns the keys of all objects in the bucket.

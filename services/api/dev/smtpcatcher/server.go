@@ -6,6 +6,7 @@ import (
 	"net"
 	"slices"
 	"sync"
+	"sync/atomic"
 
 	"github.com/emersion/go-smtp"
 	gomail "github.com/wneessen/go-mail"
@@ -17,6 +18,8 @@ import (
 type Server struct {
 	// Config addresses this server, which offers no TLS.
 	Config mail.Config
+	// IsFailing makes the server refuse each new connection's greeting.
+	IsFailing atomic.Bool
 
 	listener  net.Listener
 	onMessage func(mail.Message)
@@ -40,6 +43,9 @@ func Start(onMessage func(mail.Message)) (*Server, error) {
 		messagesByRecipient: map[string][]mail.Message{},
 	}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		if server.IsFailing.Load() {
+			return nil, &smtp.SMTPError{Code: 421, Message: "service not available"}
+		}
 		return &session{server: server}, nil
 	}))
 	smtpServer.EnableSMTPUTF8 = true
