@@ -22,7 +22,10 @@ export const GROUP = {
   isMuted: false,
   hasNudgedToday: false,
   photoVersion: null,
-  members: [{ id: 'bilal', displayName: 'Bilal', role: 'owner', isCompleted: false }],
+  members: [
+    { id: 'bilal', displayName: 'Bilal', role: 'owner', isCompleted: false },
+    { id: 'hana', displayName: 'Hana', role: 'member', isCompleted: true },
+  ],
 };
 
 const DEFAULT_RESPONSES = {
@@ -39,7 +42,7 @@ const DEFAULT_RESPONSES = {
   },
   'get /circle': { friends: [FRIEND], incomingRequests: [], outgoingRequests: [] },
   'get /nudges/unseen': { nudges: [] },
-  'get /groups': { groups: [{ ...GROUP, memberCount: 1, completedCount: 0 }] },
+  'get /groups': { groups: [{ ...GROUP, memberCount: 2, completedCount: 1 }] },
   'get /groups/family': GROUP,
 };
 
