@@ -28,7 +28,7 @@ CREATE TABLE sign_in_codes (
     expires_at    timestamptz NOT NULL
 );
 
--- key is a SHA-256 digest, so the table holds no address and no user id.
+-- key is a SHA-256 digest, so the table holds no address or user id in plain text.
 CREATE TABLE rate_limits (
     key        text PRIMARY KEY,
     hit_count  integer NOT NULL,

@@ -18,7 +18,7 @@ import (
 type Server struct {
 	// Config addresses this server, which offers no TLS.
 	Config mail.Config
-	// IsFailing makes the server refuse each new connection's greeting.
+	// IsFailing makes the server refuse every recipient.
 	IsFailing atomic.Bool
 
 	listener  net.Listener
@@ -43,9 +43,6 @@ func Start(onMessage func(mail.Message)) (*Server, error) {
 		messagesByRecipient: map[string][]mail.Message{},
 	}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		if server.IsFailing.Load() {
-			return nil, &smtp.SMTPError{Code: 421, Message: "service not available"}
-		}
 		return &session{server: server}, nil
 	}))
 	smtpServer.EnableSMTPUTF8 = true

@@ -22,6 +22,9 @@ type session struct {
 func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if s.server.IsFailing.Load() {
+		return &smtp.SMTPError{Code: 451, Message: "cannot deliver to " + recipient + " now"}
+	}
 	s.recipients = append(s.recipients, recipient)
 	return nil
 }

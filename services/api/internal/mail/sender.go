@@ -3,6 +3,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	netmail "net/mail"
 	"strings"
@@ -74,7 +75,12 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	// A header is one line, and a subject may contain text that a user typed.
 	outgoing.Subject(strings.Join(strings.Fields(message.Subject), " "))
 	outgoing.SetBodyString(gomail.TypeTextPlain, message.Body)
-	if err := s.client.DialAndSendWithContext(ctx, outgoing); err != nil {
+	err := s.client.DialAndSendWithContext(ctx, outgoing)
+	if refusal, ok := errors.AsType[*gomail.SendError](err); ok {
+		// SendError's text names the recipient, which must not reach the log.
+		err = fmt.Errorf("%s: SMTP status %d", refusal.Reason, refusal.ErrorCode())
+	}
+	if err != nil {
 		return fmt.Errorf("send mail through %s: %w", s.client.ServerAddr(), err)
 	}
 	return nil

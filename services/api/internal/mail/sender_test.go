@@ -91,3 +91,13 @@ func TestCatcherCallsBackBeforeSendReturns(t *testing.T) {
 	require.Len(t, received, 1)
 	assert.Equal(t, sampleMessage, <-received)
 }
+
+func TestRefusalErrorOmitsTheRecipient(t *testing.T) {
+	catcher, sender := startCatcher(t, nil)
+	catcher.IsFailing.Store(true)
+
+	err := sender.Send(t.Context(), sampleMessage)
+
+	require.ErrorContains(t, err, "451")
+	assert.NotContains(t, err.Error(), recipient)
+}
