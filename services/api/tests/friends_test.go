@@ -52,8 +52,10 @@ func TestAcceptedRequestShowsProgressToBothSides(t *testing.T) {
 func TestRequestAcceptsTheWholeInviteLink(t *testing.T) {
 	server := startServer(t)
 	link := strings.ToLower(server.createUser("Bilal").getAccount().InviteURL)
-	result := decode[contract.FriendRequestResult](server.createUser("Amina").post("/friends/request", object{"friendCode": link}))
-	assert.Equal(t, contract.FriendRequestResult{Status: contract.FriendRequestResultStatusPending, DisplayName: "Bilal"}, result)
+	result := decode[contract.FriendRequestResult](
+		server.createUser("Amina").post("/friends/request", object{"friendCode": link}))
+	assert.Equal(t,
+		contract.FriendRequestResult{Status: contract.FriendRequestResultStatusPending, DisplayName: "Bilal"}, result)
 }
 
 func TestRequestNotifiesTheAddressee(t *testing.T) {
@@ -89,7 +91,8 @@ func TestRequestToAFriendIsRefused(t *testing.T) {
 func TestFailedCodeLookupsAreRateLimited(t *testing.T) {
 	users := startServer(t).createUsers(2)
 	for range 30 {
-		users[0].post("/friends/request", object{"friendCode": "000000"}).requireError(http.StatusNotFound, "friend_code_not_found")
+		users[0].post("/friends/request", object{"friendCode": "000000"}).
+			requireError(http.StatusNotFound, "friend_code_not_found")
 	}
 	users[0].requestFriend(users[1]).requireError(http.StatusTooManyRequests, "rate_limited")
 }
@@ -214,7 +217,8 @@ func TestReportIsMailedToSupport(t *testing.T) {
 func TestReportNeedsExactlyOneSubject(t *testing.T) {
 	user := startServer(t).createUser("Amina")
 	user.post("/reports", object{"reason": "other"}).requireError(http.StatusBadRequest, "invalid_request")
-	user.post("/reports", object{"reason": "other", "userId": user.ID, "groupId": user.ID}).requireError(http.StatusBadRequest, "invalid_request")
+	user.post("/reports", object{"reason": "other", "userId": user.ID, "groupId": user.ID}).
+		requireError(http.StatusBadRequest, "invalid_request")
 }
 
 func TestBlockingAndUnblockingKeepsTheDeclineCooldown(t *testing.T) {
@@ -228,4 +232,13 @@ func TestBlockingAndUnblockingKeepsTheDeclineCooldown(t *testing.T) {
 	requester.requestFriend(addressee).requireSuccess()
 
 	assert.Empty(t, addressee.getCircle().IncomingRequests)
+}
+
+func TestTwentyReportsAreAllowedPerDay(t *testing.T) {
+	amina, bilal := startServer(t).createFriends()
+	report := object{"userId": bilal.ID, "reason": "harassment"}
+
+	tally := tallyConcurrently(22, func(int) response { return amina.post("/reports", report) })
+
+	assert.Equal(t, map[string]int{succeeded: 20, "rate_limited": 2}, tally)
 }

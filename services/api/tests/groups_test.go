@@ -82,7 +82,8 @@ func TestSixtyConcurrentJoinsLeaveFiftyMembers(t *testing.T) {
 
 	assert.Equal(t, map[string]int{succeeded: 49, "group_full": 11}, tally)
 	assert.Len(t, owner.getGroup(path).Members, 50)
-	assert.True(t, decode[contract.GroupPreview](owner.post("/groups/preview", object{"inviteCode": inviteCode})).IsFull)
+	assert.True(t,
+		decode[contract.GroupPreview](owner.post("/groups/preview", object{"inviteCode": inviteCode})).IsFull)
 }
 
 func TestConcurrentJoinsAndCreationsStopAtTenGroups(t *testing.T) {
@@ -126,13 +127,15 @@ func TestOwnerLeavesAfterHandingOver(t *testing.T) {
 	owner.put(path+"/owner", object{"userId": member.ID}).requireSuccess()
 	owner.post(path+"/leave", nil).requireSuccess()
 
-	assert.Equal(t, []contract.GroupMember{{ID: member.ID, DisplayName: "Bilal", Role: contract.RoleOwner}}, member.getGroup(path).Members)
+	assert.Equal(t, []contract.GroupMember{{ID: member.ID, DisplayName: "Bilal", Role: contract.RoleOwner}},
+		member.getGroup(path).Members)
 }
 
 func TestGroupCannotPassToAnOutsider(t *testing.T) {
 	server := startServer(t)
 	path, owner, _ := server.createFamily()
-	owner.put(path+"/owner", object{"userId": server.createUser("Hana").ID}).requireError(http.StatusNotFound, "not_found")
+	owner.put(path+"/owner", object{"userId": server.createUser("Hana").ID}).
+		requireError(http.StatusNotFound, "not_found")
 }
 
 func TestOwnerCannotRemoveThemselves(t *testing.T) {
@@ -166,7 +169,8 @@ func TestMembersInDifferentZonesShowTheirOwnToday(t *testing.T) {
 func TestMemberReceivesOnlyNameRoleAndCompletion(t *testing.T) {
 	path, owner, member := startServer(t).createFamily()
 	members := decode[struct{ Members []object }](member.get(path)).Members
-	assert.Equal(t, object{"id": owner.ID.String(), "displayName": "Amina", "role": "owner", "isCompleted": false}, members[0])
+	assert.Equal(t, object{"id": owner.ID.String(), "displayName": "Amina", "role": "owner", "isCompleted": false},
+		members[0])
 }
 
 func TestGroupProgressIsPublishedOnlyWhenCompletionChanges(t *testing.T) {
@@ -208,4 +212,15 @@ func TestGroupStatementCountIsIndependentOfMemberCount(t *testing.T) {
 	server.advanceClock(7 * oneDay)
 
 	assert.Equal(t, expected, server.countStatements(getGroup))
+}
+
+func TestFailedInviteLookupsAreRateLimited(t *testing.T) {
+	server := startServer(t)
+	path, owner, _ := server.createFamily()
+	outsider := server.createUser("Hana")
+	for range 30 {
+		outsider.post("/groups/preview", object{"inviteCode": "00000000"}).
+			requireError(http.StatusNotFound, "invite_code_not_found")
+	}
+	outsider.joinGroup(owner.getGroup(path).InviteCode).requireError(http.StatusTooManyRequests, "rate_limited")
 }
