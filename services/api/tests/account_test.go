@@ -18,23 +18,28 @@ func TestUpdateChangesOnlyTheGivenFields(t *testing.T) {
 	require.True(t, expected.NudgesMuted)
 	expected.DisplayName, expected.TimeZone, expected.NudgesMuted = "أمينة", "Asia/Riyadh", false
 
-	assert.Equal(t, expected, user.updateAccount(object{"displayName": " أمينة ", "timeZone": "Asia/Riyadh", "nudgesMuted": false}))
+	assert.Equal(t, expected,
+		user.updateAccount(object{"displayName": " أمينة ", "timeZone": "Asia/Riyadh", "nudgesMuted": false}))
 }
 
 func TestUpdateWithAnInvalidFieldChangesNothing(t *testing.T) {
 	user := startServer(t).createUser("Amina")
-	user.patch("/account", object{"displayName": "Other", "timeZone": "Mars/Olympus"}).requireError(http.StatusBadRequest, "invalid_time_zone")
+	user.patch("/account", object{"displayName": "Other", "timeZone": "Mars/Olympus"}).
+		requireError(http.StatusBadRequest, "invalid_time_zone")
 	assert.Equal(t, "Amina", user.getAccount().DisplayName)
 }
 
 func TestRemindersDefaultToNone(t *testing.T) {
-	assert.JSONEq(t, `{"reminders": [], "skipIfDone": true}`, string(startServer(t).createUser("Amina").get("/reminders").body))
+	assert.JSONEq(t, `{"reminders": [], "skipIfDone": true}`,
+		string(startServer(t).createUser("Amina").get("/reminders").body))
 }
 
 func TestRemindersReachANewDevice(t *testing.T) {
 	server := startServer(t)
 	phone := server.createUser("Amina")
-	settings := contract.ReminderSettings{Reminders: []contract.Reminder{{Time: "20:00", Enabled: true}, {Time: "05:45"}}}
+	settings := contract.ReminderSettings{
+		Reminders: []contract.Reminder{{Time: "20:00", Enabled: true}, {Time: "05:45"}},
+	}
 
 	phone.put("/reminders", settings).requireSuccess()
 
@@ -43,15 +48,19 @@ func TestRemindersReachANewDevice(t *testing.T) {
 
 func TestInvalidRemindersAreRejected(t *testing.T) {
 	user := startServer(t).createUser("Amina")
-	for _, reminders := range [][]contract.Reminder{{{Time: "24:00"}}, slices.Repeat([]contract.Reminder{{Time: "08:00"}}, 4)} {
-		user.put("/reminders", contract.ReminderSettings{Reminders: reminders}).requireError(http.StatusBadRequest, "invalid_request")
+	for _, reminders := range [][]contract.Reminder{
+		{{Time: "24:00"}}, slices.Repeat([]contract.Reminder{{Time: "08:00"}}, 4),
+	} {
+		user.put("/reminders", contract.ReminderSettings{Reminders: reminders}).
+			requireError(http.StatusBadRequest, "invalid_request")
 	}
 }
 
 // listTablesMentioning searches the text of every row of every table for the user's id and email.
 func (s *testServer) listTablesMentioning(user *client) (tables []string) {
 	for _, table := range s.listTables() {
-		if s.countRows(table+" entry WHERE strpos(entry::text, ?) > 0 OR strpos(entry::text, ?) > 0", user.ID.String(), user.Email) > 0 {
+		if s.countRows(table+" entry WHERE strpos(entry::text, ?) > 0 OR strpos(entry::text, ?) > 0",
+			user.ID.String(), user.Email) > 0 {
 			tables = append(tables, table)
 		}
 	}

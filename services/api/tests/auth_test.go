@@ -61,7 +61,8 @@ func TestSignInMailUsesRequestedLanguage(t *testing.T) {
 	server := startServer(t)
 	device := server.newAnonymousClient()
 	device.post("/auth/request-code", object{"email": testEmail, "language": "ar"}).requireSuccess()
-	assert.Equal(t, locale.Arabic.FormatSignInCode(device.readCode()).Title, server.Inbox.ListMessages(testEmail)[0].Subject)
+	assert.Equal(t, locale.Arabic.FormatSignInCode(device.readCode()).Title,
+		server.Inbox.ListMessages(testEmail)[0].Subject)
 }
 
 func TestCodeAcceptsSeparators(t *testing.T) {
@@ -142,7 +143,8 @@ func TestMailFailureIsReportedAndNotCounted(t *testing.T) {
 	server := startServer(t)
 	server.Inbox.Close()
 	for range 6 {
-		server.newAnonymousClient().requestCode(testEmail).requireError(http.StatusServiceUnavailable, "mail_unavailable")
+		server.newAnonymousClient().requestCode(testEmail).
+			requireError(http.StatusServiceUnavailable, "mail_unavailable")
 	}
 }
 

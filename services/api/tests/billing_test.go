@@ -57,7 +57,8 @@ func TestRenewalExtendsThePeriod(t *testing.T) {
 
 	periods := user.getJourney().PremiumPeriods
 	require.Len(t, periods, 1)
-	assert.True(t, periods[0].Equal(rules.Period{StartsAt: startTime, EndsAt: startTime.AddDate(0, 1, 7)}), "period %v", periods[0])
+	assert.True(t, periods[0].Equal(rules.Period{StartsAt: startTime, EndsAt: startTime.AddDate(0, 1, 7)}), "period %v",
+		periods[0])
 }
 
 func TestForgedReceiptGrantsNothing(t *testing.T) {
@@ -70,7 +71,8 @@ func TestForgedReceiptGrantsNothing(t *testing.T) {
 
 func TestExpiredReceiptGrantsNoPremium(t *testing.T) {
 	user := startServer(t).createUser("Amina")
-	user.submitReceipt(user.issueReceipt(fakestore.Order{PurchasedAt: new(startTime.Add(-8 * oneDay))})).requireSuccess()
+	order := fakestore.Order{PurchasedAt: new(startTime.Add(-8 * oneDay))}
+	user.submitReceipt(user.issueReceipt(order)).requireSuccess()
 	assert.False(t, user.getAccount().IsPremium)
 }
 
@@ -91,7 +93,8 @@ func TestReplayedReceiptDoesNotUndoARefund(t *testing.T) {
 	user := server.createUser("Amina")
 	original := user.subscribe()
 	server.advanceClock(oneDay)
-	user.submitReceipt(user.issueReceipt(fakestore.Order{PurchasedAt: &startTime, ExpiresAt: new(server.Clock.Now())})).requireSuccess()
+	order := fakestore.Order{PurchasedAt: &startTime, ExpiresAt: new(server.Clock.Now())}
+	user.submitReceipt(user.issueReceipt(order)).requireSuccess()
 
 	user.submitReceipt(original).requireSuccess()
 
@@ -184,8 +187,10 @@ func TestRestoreWorksAfterAccountDeletion(t *testing.T) {
 }
 
 func TestReleaseVerifierReportsTheStoreUnavailable(t *testing.T) {
-	user := startServer(t, func(server *devserver.Server) { server.Billing.Verifier = billing.UnavailableVerifier{} }).createUser("Amina")
-	user.submitReceipt(user.issueReceipt(fakestore.Order{})).requireError(http.StatusServiceUnavailable, "store_unavailable")
+	useReleaseVerifier := func(server *devserver.Server) { server.Billing.Verifier = billing.UnavailableVerifier{} }
+	user := startServer(t, useReleaseVerifier).createUser("Amina")
+	user.submitReceipt(user.issueReceipt(fakestore.Order{})).
+		requireError(http.StatusServiceUnavailable, "store_unavailable")
 }
 
 func TestTrialReminderIsMailedOnceTwoDaysBeforeTheEnd(t *testing.T) {

@@ -14,7 +14,9 @@ import (
 )
 
 func TestFriendReceivesExactlyTheSharedFields(t *testing.T) {
-	for sharing, numbers := range map[string]string{"progress": `, "count": 26, "goal": 25, "currentStreak": 1`, "doneOnly": ""} {
+	for sharing, numbers := range map[string]string{
+		"progress": `, "count": 26, "goal": 25, "currentStreak": 1`, "doneOnly": "",
+	} {
 		t.Run(sharing, func(t *testing.T) {
 			amina, bilal := startServer(t).createFriends()
 			amina.updateAccount(object{"sharing": sharing})
@@ -110,7 +112,8 @@ func TestFriendsAreSortedByName(t *testing.T) {
 	user := server.createUser("Amina")
 	user.befriend(server.createUser("Yusuf", 90), server.createUser("bilal"), server.createUser("Hana", 5))
 	friends := user.getCircle().Friends
-	assert.Equal(t, []string{"bilal", "Hana", "Yusuf"}, []string{friends[0].DisplayName, friends[1].DisplayName, friends[2].DisplayName})
+	assert.Equal(t, []string{"bilal", "Hana", "Yusuf"},
+		[]string{friends[0].DisplayName, friends[1].DisplayName, friends[2].DisplayName})
 }
 
 func TestCircleStatementCountIsIndependentOfFriendCount(t *testing.T) {

@@ -44,10 +44,12 @@ func TestEveryGroupOperationChecksTheCallersRole(t *testing.T) {
 
 			var outcomes []string
 			for _, caller := range []*client{outsider, removed, member, owner} {
-				outcomes = append(outcomes, caller.send(operation.method, fillParameters.Replace(operation.path), body).getOutcome())
+				outcomes = append(outcomes,
+					caller.send(operation.method, fillParameters.Replace(operation.path), body).getOutcome())
 			}
 
-			assert.Equal(t, []string{"not_found", "not_found", operation.memberOutcome, operation.ownerOutcome}, outcomes)
+			assert.Equal(t, []string{"not_found", "not_found", operation.memberOutcome, operation.ownerOutcome},
+				outcomes)
 		})
 	}
 }

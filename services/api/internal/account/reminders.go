@@ -21,7 +21,9 @@ func (s *Service) GetReminders(ctx context.Context, userID uuid.UUID) (contract.
 }
 
 // ReplaceReminders stores settings. The last write wins.
-func (s *Service) ReplaceReminders(ctx context.Context, session auth.Session, settings contract.ReminderSettings) error {
+func (s *Service) ReplaceReminders(
+	ctx context.Context, session auth.Session, settings contract.ReminderSettings,
+) error {
 	err := s.DB.WithContext(ctx).Exec(`UPDATE users SET reminder_settings = ? WHERE id = ?`,
 		database.JSON{Data: settings}, session.UserID).Error
 	if err != nil {

@@ -74,7 +74,9 @@ func (s *Service) GetAccount(ctx context.Context, userID uuid.UUID) (contract.Ac
 }
 
 // UpdateAccount applies all of the changes or none.
-func (s *Service) UpdateAccount(ctx context.Context, session auth.Session, changes contract.AccountChanges) (contract.Account, error) {
+func (s *Service) UpdateAccount(
+	ctx context.Context, session auth.Session, changes contract.AccountChanges,
+) (contract.Account, error) {
 	var audience platform.Audience
 	var journeyRevision int64
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
@@ -100,7 +102,9 @@ func (s *Service) UpdateAccount(ctx context.Context, session auth.Session, chang
 }
 
 // updateUser returns the users who can see the difference.
-func updateUser(tx *gorm.DB, userID uuid.UUID, changes contract.AccountChanges) (audience platform.Audience, err error) {
+func updateUser(
+	tx *gorm.DB, userID uuid.UUID, changes contract.AccountChanges,
+) (audience platform.Audience, err error) {
 	previous, err := loadUser(tx, userID)
 	if err != nil {
 		return audience, err
@@ -122,7 +126,8 @@ func updateUser(tx *gorm.DB, userID uuid.UUID, changes contract.AccountChanges) 
 	case current.DisplayName != previous.DisplayName:
 		audience, err = platform.LoadAudience(tx, userID)
 	case current.Sharing != previous.Sharing:
-		audience.CircleIDs, err = database.QueryRows[uuid.UUID](tx, `SELECT friend_id FROM friendships WHERE user_id = ?`, userID)
+		audience.CircleIDs, err = database.QueryRows[uuid.UUID](tx,
+			`SELECT friend_id FROM friendships WHERE user_id = ?`, userID)
 	}
 	return audience, err
 }

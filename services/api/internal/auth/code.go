@@ -75,7 +75,9 @@ func selectMailLanguage(db *gorm.DB, email string, requested *contract.Language)
 }
 
 // VerifyCode redeems the code and creates a session.
-func (s *Service) VerifyCode(ctx context.Context, request contract.CodeVerification, clientIP netip.Addr) (contract.SignIn, error) {
+func (s *Service) VerifyCode(
+	ctx context.Context, request contract.CodeVerification, clientIP netip.Addr,
+) (contract.SignIn, error) {
 	email, err := input.ParseEmail(request.Email)
 	if err != nil {
 		return contract.SignIn{}, err
@@ -103,13 +105,15 @@ func redeemCode(db *gorm.DB, now time.Time, email string, codeHash []byte) error
 	case err != nil:
 		return err
 	case !isFound:
-		return apperr.New(apperr.CodeExpired, "no unused code younger than %s exists for this email", codeLifetime).WithField("code")
+		return apperr.New(apperr.CodeExpired, "no unused code younger than %s exists for this email", codeLifetime).
+			WithField("code")
 	case attemptCount > maxAttemptsPerCode:
 		return apperr.New(apperr.TooManyAttempts, "a code allows %d attempts", maxAttemptsPerCode)
 	}
 	result := db.Exec(`DELETE FROM sign_in_codes WHERE email = ? AND code_hash = ?`, email, codeHash)
 	if result.Error == nil && result.RowsAffected == 0 {
-		return apperr.New(apperr.InvalidCode, "code does not match on attempt %d of %d", attemptCount, maxAttemptsPerCode).WithField("code")
+		return apperr.New(apperr.InvalidCode, "code does not match on attempt %d of %d",
+			attemptCount, maxAttemptsPerCode).WithField("code")
 	}
 	return result.Error
 }

@@ -47,18 +47,23 @@ func (s *Service) CreateSession(ctx context.Context, email string) (contract.Sig
 	}
 	tokens, err := s.signTokens(session)
 	return contract.SignIn{
-		UserID: userID, AccessToken: tokens.AccessToken, RefreshToken: tokens.RefreshToken, NeedsOnboarding: !hasJourney,
+		UserID:          userID,
+		AccessToken:     tokens.AccessToken,
+		RefreshToken:    tokens.RefreshToken,
+		NeedsOnboarding: !hasJourney,
 	}, err
 }
 
 // findOrCreateUser loops because the insert can conflict on a friend code or a concurrent sign-in.
 func (s *Service) findOrCreateUser(db *gorm.DB, email string) (uuid.UUID, error) {
 	for {
-		user, isFound, err := database.QueryRow[struct{ ID uuid.UUID }](db, `SELECT id FROM users WHERE email = ?`, email)
+		user, isFound, err := database.QueryRow[struct{ ID uuid.UUID }](db, `SELECT id FROM users WHERE email = ?`,
+			email)
 		if isFound || err != nil {
 			return user.ID, err
 		}
-		err = db.Exec(`INSERT INTO users (id, email, friend_code, created_at) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING`,
+		err = db.Exec(
+			`INSERT INTO users (id, email, friend_code, created_at) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING`,
 			uuid.New(), email, input.GenerateFriendCode(), s.Now()).Error
 		if err != nil {
 			return uuid.Nil, err
@@ -122,7 +127,8 @@ func (s *Service) SetPushToken(ctx context.Context, session Session, token contr
 		if err := database.LockKey(tx, token.Token); err != nil {
 			return err
 		}
-		err := tx.Exec(`UPDATE sessions SET push_token = NULL, push_platform = NULL WHERE push_token = ?`, token.Token).Error
+		err := tx.Exec(`UPDATE sessions SET push_token = NULL, push_platform = NULL WHERE push_token = ?`,
+			token.Token).Error
 		if err != nil {
 			return err
 		}

@@ -31,7 +31,8 @@ func (s *Service) ParseAccessToken(token string) (Session, error) {
 func (s *Service) parseToken(token, audience string) (Session, error) {
 	var claims tokenClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithAudience(audience), jwt.WithTimeFunc(s.Now))
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithAudience(audience),
+		jwt.WithTimeFunc(s.Now))
 	if err != nil {
 		return Session{}, apperr.New(apperr.Unauthenticated, "%s token rejected: %v", audience, err)
 	}

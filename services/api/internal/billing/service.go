@@ -41,12 +41,15 @@ func DeletePurchases(tx *gorm.DB, userID uuid.UUID) error {
 	return tx.Exec(`
 		DELETE FROM purchases USING subscription_holders own
 		WHERE own.user_id = ? AND purchases.subscription_id = own.subscription_id AND NOT EXISTS (
-			SELECT FROM subscription_holders other WHERE other.subscription_id = own.subscription_id AND other.user_id <> own.user_id)`,
+			SELECT FROM subscription_holders other
+			WHERE other.subscription_id = own.subscription_id AND other.user_id <> own.user_id)`,
 		userID).Error
 }
 
 // SubmitReceipt records the receipt's purchase and makes userID the holder of its subscription.
-func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, submission contract.ReceiptSubmission) (entitlement contract.Entitlement, err error) {
+func (s *Service) SubmitReceipt(
+	ctx context.Context, userID uuid.UUID, submission contract.ReceiptSubmission,
+) (entitlement contract.Entitlement, err error) {
 	purchase, err := s.Verifier.VerifyReceipt(ctx, submission.Receipt)
 	if errors.Is(err, ErrInvalidReceipt) {
 		return entitlement, apperr.New(apperr.InvalidReceipt, "%v", err).WithField("receipt")
@@ -57,7 +60,8 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, submissio
 	now, revisionsByUserID := s.Now(), map[uuid.UUID]int64{}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var affectedIDs []uuid.UUID
-		if entitlement, affectedIDs, err = recordPurchase(tx, userID, purchase, submission.KeepHolder, now); err != nil {
+		entitlement, affectedIDs, err = recordPurchase(tx, userID, purchase, submission.KeepHolder, now)
+		if err != nil {
 			return err
 		}
 		for _, affectedID := range affectedIDs {
@@ -96,12 +100,15 @@ const purchaseStatement = `
 	INSERT INTO purchases AS stored (subscription_id, purchased_at, expires_at, product_id, in_trial, signed_at)
 	VALUES (@SubscriptionID, @PurchasedAt, @ExpiresAt, @ProductID, @InTrial, @SignedAt)
 	ON CONFLICT (subscription_id, purchased_at) DO UPDATE SET
-		expires_at = CASE WHEN excluded.signed_at > stored.signed_at THEN excluded.expires_at ELSE stored.expires_at END,
+		expires_at = CASE WHEN excluded.signed_at > stored.signed_at
+			THEN excluded.expires_at ELSE stored.expires_at END,
 		signed_at = greatest(excluded.signed_at, stored.signed_at)
 	RETURNING product_id, expires_at, in_trial`
 
 // recordPurchase returns the stored purchase and the users whose periods may have changed.
-func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder bool, now time.Time) (entitlement contract.Entitlement, affectedIDs []uuid.UUID, err error) {
+func recordPurchase(
+	tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder bool, now time.Time,
+) (entitlement contract.Entitlement, affectedIDs []uuid.UUID, err error) {
 	if err := database.LockKey(tx, purchase.SubscriptionID); err != nil {
 		return entitlement, nil, err
 	}
@@ -125,14 +132,16 @@ func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder
 	case !state.IsKnown:
 		err = assignHolder(tx, purchase.SubscriptionID, userID, nil)
 	case keepHolder:
-		err = apperr.New(apperr.InvalidReceipt, "keepHolder is true and the caller does not hold the subscription").WithField("receipt")
+		err = apperr.New(apperr.InvalidReceipt, "keepHolder is true and the caller does not hold the subscription").
+			WithField("receipt")
 	case state.HadLapsed:
 		// A new purchase rather than a restore, so no part of its period belongs to the previous holder.
 		err = assignHolder(tx, purchase.SubscriptionID, userID, &purchase.PurchasedAt)
 	case entitlement.ExpiresAt.After(now):
 		err = assignHolder(tx, purchase.SubscriptionID, userID, &now)
 	default:
-		err = apperr.New(apperr.InvalidReceipt, "receipt has expired and was used by another account").WithField("receipt")
+		err = apperr.New(apperr.InvalidReceipt, "receipt has expired and was used by another account").
+			WithField("receipt")
 	}
 	return entitlement, affectedIDs, err
 }
@@ -140,18 +149,21 @@ func recordPurchase(tx *gorm.DB, userID uuid.UUID, purchase Purchase, keepHolder
 // assignHolder moves the subscription to userID at startsAt. The first holder has a nil startsAt,
 // so that their periods start at the purchase instants.
 func assignHolder(tx *gorm.DB, subscriptionID string, userID uuid.UUID, startsAt *time.Time) error {
-	err := tx.Exec(`UPDATE subscription_holders SET ends_at = ? WHERE subscription_id = ? AND ends_at IS NULL`, startsAt, subscriptionID).Error
+	err := tx.Exec(`UPDATE subscription_holders SET ends_at = ? WHERE subscription_id = ? AND ends_at IS NULL`,
+		startsAt, subscriptionID).Error
 	if err != nil {
 		return err
 	}
-	return tx.Exec(`INSERT INTO subscription_holders (subscription_id, user_id, starts_at) VALUES (?, ?, ?)`, subscriptionID, userID, startsAt).Error
+	return tx.Exec(`INSERT INTO subscription_holders (subscription_id, user_id, starts_at) VALUES (?, ?, ?)`,
+		subscriptionID, userID, startsAt).Error
 }
 
 // refreshJourney copies the user's periods, with adjacent ones merged, into their journey.
 func refreshJourney(tx *gorm.DB, userID uuid.UUID, now time.Time) (revision int64, err error) {
 	periods, err := database.QueryRows[rules.Period](tx, `
 		SELECT lower(period) AS starts_at, upper(period) AS ends_at
-		FROM unnest((SELECT range_agg(tstzrange(starts_at, ends_at)) FROM premium_periods WHERE user_id = ?)) period`, userID)
+		FROM unnest((SELECT range_agg(tstzrange(starts_at, ends_at)) FROM premium_periods WHERE user_id = ?)) period`,
+		userID)
 	if err != nil {
 		return 0, err
 	}

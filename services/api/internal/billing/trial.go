@@ -45,7 +45,8 @@ func (s *Service) RegisterJobs() {
 // unless they have already bought a plan.
 func (s *Service) SendTrialReminders(ctx context.Context) error {
 	now := s.Now()
-	trials, err := database.QueryRows[endingTrial](s.DB.WithContext(ctx), endingTrialsQuery, now, now.Add(trialReminderLeadTime))
+	trials, err := database.QueryRows[endingTrial](s.DB.WithContext(ctx), endingTrialsQuery, now,
+		now.Add(trialReminderLeadTime))
 	for _, trial := range trials {
 		err = errors.Join(err, s.sendTrialReminder(ctx, trial))
 	}
@@ -55,7 +56,9 @@ func (s *Service) SendTrialReminders(ctx context.Context) error {
 // sendTrialReminder claims the row first, which excludes a concurrent sweep. A failed mail rolls the claim back.
 func (s *Service) sendTrialReminder(ctx context.Context, trial endingTrial) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		claim := tx.Exec(`UPDATE purchases SET is_reminder_sent = true WHERE subscription_id = ? AND purchased_at = ? AND NOT is_reminder_sent`,
+		claim := tx.Exec(`
+			UPDATE purchases SET is_reminder_sent = true
+			WHERE subscription_id = ? AND purchased_at = ? AND NOT is_reminder_sent`,
 			trial.SubscriptionID, trial.PurchasedAt)
 		if claim.RowsAffected == 0 {
 			return claim.Error

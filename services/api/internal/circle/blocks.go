@@ -61,7 +61,8 @@ func withdrawRequests(tx *gorm.DB, userID, otherID uuid.UUID) (hadRequest bool, 
 
 // UnblockUser removes a block. The friendship does not return.
 func (s *Service) UnblockUser(ctx context.Context, userID, blockedID uuid.UUID) error {
-	result := s.DB.WithContext(ctx).Exec(`DELETE FROM blocks WHERE blocker_id = ? AND blocked_id = ?`, userID, blockedID)
+	result := s.DB.WithContext(ctx).Exec(`DELETE FROM blocks WHERE blocker_id = ? AND blocked_id = ?`,
+		userID, blockedID)
 	if result.Error == nil && result.RowsAffected == 0 {
 		return apperr.New(apperr.NotFound, "user %s is not blocked", blockedID)
 	}

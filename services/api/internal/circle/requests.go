@@ -56,12 +56,17 @@ func (s *Service) loadPairState(tx *gorm.DB, userID, otherID uuid.UUID) (pairSta
 }
 
 // RequestFriend sends a request to the owner of typedCode, or accepts the one that they sent.
-func (s *Service) RequestFriend(ctx context.Context, userID uuid.UUID, typedCode string) (contract.FriendRequestResult, error) {
+func (s *Service) RequestFriend(
+	ctx context.Context, userID uuid.UUID, typedCode string,
+) (contract.FriendRequestResult, error) {
 	other, err := s.findUserByCode(s.DB.WithContext(ctx), userID, input.NormalizeCode(typedCode))
 	if err != nil {
 		return contract.FriendRequestResult{}, err
 	}
-	result := contract.FriendRequestResult{Status: contract.FriendRequestResultStatusPending, DisplayName: other.DisplayName}
+	result := contract.FriendRequestResult{
+		Status:      contract.FriendRequestResultStatusPending,
+		DisplayName: other.DisplayName,
+	}
 	notifiedIDs := []uuid.UUID{userID, other.ID}
 	err = s.lockPair(ctx, userID, other.ID, func(tx *gorm.DB) error {
 		pair, err := s.loadPairState(tx, userID, other.ID)
@@ -80,9 +85,11 @@ func (s *Service) RequestFriend(ctx context.Context, userID uuid.UUID, typedCode
 		case pair.IsOutgoingCanceled:
 			// Still declined: the request reappears for the requester only.
 			notifiedIDs = []uuid.UUID{userID}
-			return tx.Exec(`UPDATE friend_requests SET is_canceled = false WHERE requester_id = ? AND addressee_id = ?`, userID, other.ID).Error
+			return tx.Exec(`UPDATE friend_requests SET is_canceled = false WHERE requester_id = ? AND addressee_id = ?`,
+				userID, other.ID).Error
 		case pair.HasOutgoingRequest:
-			return apperr.New(apperr.AlreadyRequested, "a request for friendCode %q is open", other.FriendCode).WithField("friendCode")
+			return apperr.New(apperr.AlreadyRequested, "a request for friendCode %q is open", other.FriendCode).
+				WithField("friendCode")
 		case pair.FriendCount >= maxFriends:
 			return newFriendLimitError()
 		}
@@ -109,7 +116,8 @@ func (s *Service) findUserByCode(db *gorm.DB, userID uuid.UUID, code string) (ow
 	err = ratelimit.LimitCodeLookup(db, s.Now(), userID, func() error {
 		var isFound bool
 		owner, isFound, err = database.QueryRow[codeOwner](db, `
-			SELECT id, display_name, friend_code FROM users JOIN journeys ON journeys.user_id = users.id WHERE friend_code = ?`, code)
+			SELECT id, display_name, friend_code FROM users JOIN journeys ON journeys.user_id = users.id
+			WHERE friend_code = ?`, code)
 		if err == nil && !isFound {
 			return newCodeNotFoundError(code)
 		}
@@ -172,7 +180,8 @@ func (s *Service) CancelRequest(ctx context.Context, userID, requestID uuid.UUID
 
 func findIncomingRequester(db *gorm.DB, userID, requestID uuid.UUID) (uuid.UUID, error) {
 	request, isFound, err := database.QueryRow[struct{ RequesterID uuid.UUID }](db,
-		`SELECT requester_id FROM friend_requests WHERE id = ? AND addressee_id = ? AND declined_at IS NULL`, requestID, userID)
+		`SELECT requester_id FROM friend_requests WHERE id = ? AND addressee_id = ? AND declined_at IS NULL`, requestID,
+		userID)
 	if err == nil && !isFound {
 		return uuid.Nil, newRequestNotFoundError(requestID)
 	}

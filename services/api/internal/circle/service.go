@@ -43,7 +43,9 @@ type sentNudge struct {
 func (s *Service) GetCircle(ctx context.Context, userID uuid.UUID) (contract.Circle, error) {
 	db, now := s.DB.WithContext(ctx), s.Now()
 	circle := contract.Circle{
-		Friends: []contract.Friend{}, IncomingRequests: []contract.IncomingRequest{}, OutgoingRequests: []contract.OutgoingRequest{},
+		Friends:          []contract.Friend{},
+		IncomingRequests: []contract.IncomingRequest{},
+		OutgoingRequests: []contract.OutgoingRequest{},
 	}
 	friends, err := journey.ListProgress(db, now, `SELECT friend_id FROM friendships WHERE user_id = ?`, userID)
 	if err != nil {
@@ -69,7 +71,8 @@ func (s *Service) GetCircle(ctx context.Context, userID uuid.UUID) (contract.Cir
 		if request.IsIncoming {
 			circle.IncomingRequests = append(circle.IncomingRequests, request.IncomingRequest)
 		} else {
-			circle.OutgoingRequests = append(circle.OutgoingRequests, contract.OutgoingRequest{ID: request.ID, DisplayName: request.DisplayName})
+			circle.OutgoingRequests = append(circle.OutgoingRequests,
+				contract.OutgoingRequest{ID: request.ID, DisplayName: request.DisplayName})
 		}
 	}
 	return circle, err

@@ -31,11 +31,13 @@ type invite struct {
 func loadInvite(db *gorm.DB, userID uuid.UUID, typedCode string) (invite, error) {
 	code := input.NormalizeCode(typedCode)
 	group, isFound, err := database.QueryRow[invite](db, `
-		SELECT id AS group_id, name, (SELECT json_agg(user_id) FROM group_members WHERE group_id = groups.id) AS member_ids
+		SELECT id AS group_id, name,
+			(SELECT json_agg(user_id) FROM group_members WHERE group_id = groups.id) AS member_ids
 		FROM groups WHERE invite_code = ?
 			AND NOT EXISTS (SELECT FROM group_removals WHERE group_id = groups.id AND user_id = ?)`, code, userID)
 	if err == nil && !isFound {
-		err = apperr.New(apperr.InviteCodeNotFound, "no group admits the caller with inviteCode %.16q", code).WithField("inviteCode")
+		err = apperr.New(apperr.InviteCodeNotFound, "no group admits the caller with inviteCode %.16q", code).
+			WithField("inviteCode")
 	}
 	return group, err
 }
@@ -52,7 +54,11 @@ func (s *Service) lookUpInvite(ctx context.Context, userID uuid.UUID, typedCode 
 // PreviewGroup describes the group behind an invite code.
 func (s *Service) PreviewGroup(ctx context.Context, userID uuid.UUID, typedCode string) (contract.GroupPreview, error) {
 	group, err := s.lookUpInvite(ctx, userID, typedCode)
-	preview := contract.GroupPreview{Name: group.Name, MemberCount: len(group.MemberIDs), IsFull: len(group.MemberIDs) >= maxMembers}
+	preview := contract.GroupPreview{
+		Name:        group.Name,
+		MemberCount: len(group.MemberIDs),
+		IsFull:      len(group.MemberIDs) >= maxMembers,
+	}
 	if slices.Contains(group.MemberIDs, userID) {
 		preview.GroupID = &group.GroupID
 	}
@@ -100,7 +106,8 @@ func (s *Service) addMember(tx *gorm.DB, groupID, userID uuid.UUID) error {
 	if groupCount >= maxGroupsPerUser {
 		return apperr.New(apperr.GroupLimit, "the caller belongs to the maximum of %d groups", maxGroupsPerUser)
 	}
-	return tx.Exec(`INSERT INTO group_members (group_id, user_id, joined_at) VALUES (?, ?, ?)`, groupID, userID, s.Now()).Error
+	return tx.Exec(`INSERT INTO group_members (group_id, user_id, joined_at) VALUES (?, ?, ?)`,
+		groupID, userID, s.Now()).Error
 }
 
 // LeaveGroup removes a member other than the owner.

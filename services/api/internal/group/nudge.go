@@ -31,7 +31,8 @@ func (s *Service) NudgeGroup(ctx context.Context, userID, groupID uuid.UUID) (co
 		if nudges, err = nudge.Record(tx, now, userID, &groupID, members); err != nil {
 			return err
 		}
-		return tx.Exec(`INSERT INTO group_nudges (group_id, user_id, sender_date) VALUES (?, ?, ?)`, groupID, userID, today).Error
+		return tx.Exec(`INSERT INTO group_nudges (group_id, user_id, sender_date) VALUES (?, ?, ?)`,
+			groupID, userID, today).Error
 	})
 	if err != nil {
 		return contract.GroupNudgeResult{}, err
@@ -43,7 +44,8 @@ func (s *Service) NudgeGroup(ctx context.Context, userID, groupID uuid.UUID) (co
 // MuteGroup sets whether the group's nudges reach userID.
 func (s *Service) MuteGroup(ctx context.Context, userID, groupID uuid.UUID, isMuted bool) error {
 	_, err := s.runLocked(ctx, userID, groupID, contract.RoleMember, func(tx *gorm.DB, _ membership) error {
-		return tx.Exec(`UPDATE group_members SET is_muted = ? WHERE group_id = ? AND user_id = ?`, isMuted, groupID, userID).Error
+		return tx.Exec(`UPDATE group_members SET is_muted = ? WHERE group_id = ? AND user_id = ?`,
+			isMuted, groupID, userID).Error
 	})
 	if err == nil {
 		s.Hub.Publish(platform.NewGroupChanged(groupID), userID)

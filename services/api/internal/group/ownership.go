@@ -62,7 +62,9 @@ func generateUnusedInviteCode(tx *gorm.DB) (string, error) {
 }
 
 // RenameGroup changes the group's name.
-func (s *Service) RenameGroup(ctx context.Context, userID, groupID uuid.UUID, typedName string) (contract.Group, error) {
+func (s *Service) RenameGroup(
+	ctx context.Context, userID, groupID uuid.UUID, typedName string,
+) (contract.Group, error) {
 	name, err := input.ParseGroupName(typedName)
 	if err != nil {
 		return contract.Group{}, err
@@ -85,7 +87,8 @@ func (s *Service) RotateInviteCode(ctx context.Context, userID, groupID uuid.UUI
 		}
 		return tx.Exec(`
 			WITH unbarred AS (DELETE FROM group_removals WHERE group_id = @groupID)
-			UPDATE groups SET invite_code = @code WHERE id = @groupID`, database.Params{"groupID": groupID, "code": code}).Error
+			UPDATE groups SET invite_code = @code WHERE id = @groupID`,
+			database.Params{"groupID": groupID, "code": code}).Error
 	})
 	if err != nil {
 		return contract.Group{}, err
@@ -127,18 +130,21 @@ func deleteGroup(tx *gorm.DB, group membership) error {
 func ReleaseOwnedGroups(tx *gorm.DB, userID uuid.UUID) error {
 	// Locking the user's other groups too keeps a concurrent transfer from making them an owner.
 	err := tx.Exec(`
-		SELECT FROM groups WHERE id IN (SELECT group_id FROM group_members WHERE user_id = ?) ORDER BY id FOR NO KEY UPDATE`, userID).Error
+		SELECT FROM groups WHERE id IN (SELECT group_id FROM group_members WHERE user_id = ?)
+		ORDER BY id FOR NO KEY UPDATE`, userID).Error
 	if err != nil {
 		return err
 	}
 	err = tx.Exec(`
 		UPDATE groups SET owner_id = coalesce((
-			SELECT user_id FROM group_members WHERE group_id = groups.id AND user_id <> owner_id ORDER BY joined_at, user_id LIMIT 1
+			SELECT user_id FROM group_members WHERE group_id = groups.id AND user_id <> owner_id
+			ORDER BY joined_at, user_id LIMIT 1
 		), owner_id) WHERE owner_id = ?`, userID).Error
 	if err != nil {
 		return err
 	}
-	emptyGroups, err := database.QueryRows[membership](tx, `SELECT id, photo_version FROM groups WHERE owner_id = ?`, userID)
+	emptyGroups, err := database.QueryRows[membership](tx, `SELECT id, photo_version FROM groups WHERE owner_id = ?`,
+		userID)
 	if err != nil {
 		return err
 	}

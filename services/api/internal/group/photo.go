@@ -93,7 +93,8 @@ func discardPhoto(db *gorm.DB, groupID uuid.UUID, version *uuid.UUID) error {
 	if version == nil {
 		return nil
 	}
-	return db.Exec(`INSERT INTO discarded_photos (key) VALUES (?) ON CONFLICT DO NOTHING`, formatPhotoKey(groupID, *version)).Error
+	return db.Exec(`INSERT INTO discarded_photos (key) VALUES (?) ON CONFLICT DO NOTHING`,
+		formatPhotoKey(groupID, *version)).Error
 }
 
 // RegisterJobs adds the photo purge to the queue, on demand and as a periodic sweep.

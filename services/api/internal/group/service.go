@@ -55,8 +55,11 @@ const membershipsQuery = `
 	FROM group_members own JOIN groups ON groups.id = own.group_id WHERE own.user_id = ?`
 
 // loadMembership fails with not_found for a non-member, and with forbidden for a member who lacks requiredRole.
-func loadMembership(db *gorm.DB, now time.Time, userID, groupID uuid.UUID, requiredRole contract.Role) (membership, error) {
-	group, isMember, err := database.QueryRow[membership](db, membershipsQuery+` AND groups.id = ?`, rules.GetEarliestToday(now), userID, groupID)
+func loadMembership(
+	db *gorm.DB, now time.Time, userID, groupID uuid.UUID, requiredRole contract.Role,
+) (membership, error) {
+	group, isMember, err := database.QueryRow[membership](db, membershipsQuery+` AND groups.id = ?`,
+		rules.GetEarliestToday(now), userID, groupID)
 	switch {
 	case err != nil:
 	case !isMember:
@@ -74,7 +77,9 @@ func lockGroup(tx *gorm.DB, groupID uuid.UUID) error {
 type groupChange func(tx *gorm.DB, group membership) error
 
 // runLocked runs change in a transaction that holds the group's lock, after checking the caller's role.
-func (s *Service) runLocked(ctx context.Context, userID, groupID uuid.UUID, requiredRole contract.Role, change groupChange) (group membership, err error) {
+func (s *Service) runLocked(
+	ctx context.Context, userID, groupID uuid.UUID, requiredRole contract.Role, change groupChange,
+) (group membership, err error) {
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockGroup(tx, groupID); err != nil {
 			return err
@@ -88,7 +93,9 @@ func (s *Service) runLocked(ctx context.Context, userID, groupID uuid.UUID, requ
 }
 
 // changeGroup is runLocked, followed by an event to everyone who was a member before the change.
-func (s *Service) changeGroup(ctx context.Context, userID, groupID uuid.UUID, requiredRole contract.Role, change groupChange) error {
+func (s *Service) changeGroup(
+	ctx context.Context, userID, groupID uuid.UUID, requiredRole contract.Role, change groupChange,
+) error {
 	group, err := s.runLocked(ctx, userID, groupID, requiredRole, change)
 	if err == nil {
 		s.Hub.Publish(platform.NewGroupChanged(groupID), group.MemberIDs...)
@@ -99,12 +106,14 @@ func (s *Service) changeGroup(ctx context.Context, userID, groupID uuid.UUID, re
 // ListGroups returns the user's groups, sorted by name, in two queries.
 func (s *Service) ListGroups(ctx context.Context, userID uuid.UUID) (contract.GroupList, error) {
 	db, now := s.DB.WithContext(ctx), s.Now()
-	groups, err := database.QueryRows[membership](db, membershipsQuery+` ORDER BY lower(name), id`, rules.GetEarliestToday(now), userID)
+	groups, err := database.QueryRows[membership](db, membershipsQuery+` ORDER BY lower(name), id`,
+		rules.GetEarliestToday(now), userID)
 	if err != nil {
 		return contract.GroupList{}, err
 	}
 	members, err := journey.ListProgress(db, now, `
-		SELECT DISTINCT member.user_id FROM group_members own JOIN group_members member USING (group_id) WHERE own.user_id = ?`, userID)
+		SELECT DISTINCT member.user_id FROM group_members own JOIN group_members member USING (group_id)
+		WHERE own.user_id = ?`, userID)
 	isCompleted := make(map[uuid.UUID]bool, len(members))
 	for _, member := range members {
 		isCompleted[member.UserID] = member.IsCompleted
@@ -112,7 +121,11 @@ func (s *Service) ListGroups(ctx context.Context, userID uuid.UUID) (contract.Gr
 	summaries := make([]contract.GroupSummary, len(groups))
 	for index, group := range groups {
 		summaries[index] = contract.GroupSummary{
-			ID: group.ID, Name: group.Name, Role: group.getRole(userID), MemberCount: len(group.MemberIDs), PhotoVersion: group.PhotoVersion,
+			ID:           group.ID,
+			Name:         group.Name,
+			Role:         group.getRole(userID),
+			MemberCount:  len(group.MemberIDs),
+			PhotoVersion: group.PhotoVersion,
 		}
 		for _, memberID := range group.MemberIDs {
 			if isCompleted[memberID] {
@@ -144,7 +157,10 @@ func (s *Service) GetGroup(ctx context.Context, userID, groupID uuid.UUID) (cont
 	}
 	for index, member := range members {
 		detail.Members[index] = contract.GroupMember{
-			ID: member.UserID, DisplayName: member.DisplayName, Role: group.getRole(member.UserID), IsCompleted: member.IsCompleted,
+			ID:          member.UserID,
+			DisplayName: member.DisplayName,
+			Role:        group.getRole(member.UserID),
+			IsCompleted: member.IsCompleted,
 		}
 	}
 	return detail, err

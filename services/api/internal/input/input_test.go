@@ -52,7 +52,9 @@ func TestParseDisplayNameAcceptsAnyScript(t *testing.T) {
 }
 
 func TestParseDisplayNameRejectsInvalidNames(t *testing.T) {
-	for _, typed := range []string{"", "  ", "\u200b\u3164", "a\nb", "a\x00", "a\u202eb", "a\u2067b", strings.Repeat("ع", 31)} {
+	for _, typed := range []string{
+		"", "  ", "\u200b\u3164", "a\nb", "a\x00", "a\u202eb", "a\u2067b", strings.Repeat("ع", 31),
+	} {
 		_, err := input.ParseDisplayName(typed)
 		assert.ErrorIs(t, err, apperr.InvalidName, "typed %q", typed)
 	}
@@ -66,7 +68,9 @@ func TestParseGroupNameAllows40CodePoints(t *testing.T) {
 }
 
 func TestParseTimeZoneRejectsNonIANANames(t *testing.T) {
-	for _, name := range []string{"", "Local", "localtime", "posix/UTC", "Mars/Olympus", "../etc/passwd", "Europe", "+03:00"} {
+	for _, name := range []string{
+		"", "Local", "localtime", "posix/UTC", "Mars/Olympus", "../etc/passwd", "Europe", "+03:00",
+	} {
 		_, err := input.ParseTimeZone(name)
 		assert.ErrorIs(t, err, apperr.InvalidTimeZone, "name %q", name)
 	}
@@ -87,14 +91,18 @@ func TestParseEmailNormalizesRightToLeftInput(t *testing.T) {
 }
 
 func TestParseEmailRejectsUndeliverableForms(t *testing.T) {
-	for _, typed := range []string{"amina\u00a0b@example.com", "amina@example.com،", "amina@example.com!", "a@[192.0.2.1]"} {
+	for _, typed := range []string{
+		"amina\u00a0b@example.com", "amina@example.com،", "amina@example.com!", "a@[192.0.2.1]",
+	} {
 		_, err := input.ParseEmail(typed)
 		assert.ErrorIs(t, err, apperr.InvalidEmail, "typed %+q", typed)
 	}
 }
 
 func TestParseEmailAcceptsInternationalizedAddresses(t *testing.T) {
-	for _, expected := range []string{"amina@müller.de", "أمينة@مثال.السعودية", "a@उदाहरण.भारत", "o'neil@my-host.co.uk"} {
+	for _, expected := range []string{
+		"amina@müller.de", "أمينة@مثال.السعودية", "a@उदाहरण.भारत", "o'neil@my-host.co.uk",
+	} {
 		email, err := input.ParseEmail(expected)
 		require.NoError(t, err)
 		assert.Equal(t, expected, email)

@@ -35,7 +35,8 @@ func ParseEmail(typed string) (string, error) {
 	email = strings.ToLower(strings.TrimSpace(email))
 	address, err := mail.ParseAddress(email)
 	if err != nil || address.Address != email || len(email) > maxEmailBytes || !emailPattern.MatchString(email) {
-		return "", apperr.New(apperr.InvalidEmail, "email %.64q is not of the form name@example.com", typed).WithField("email")
+		return "", apperr.New(apperr.InvalidEmail, "email %.64q is not of the form name@example.com", typed).
+			WithField("email")
 	}
 	return email, nil
 }
@@ -68,7 +69,8 @@ func parseName(field, typed string, maxLength int) (string, error) {
 	case length > maxLength:
 		failure = apperr.New(apperr.InvalidName, "%s has %d code points; the maximum is %d", field, length, maxLength)
 	case strings.ContainsFunc(name, isForbiddenInName):
-		failure = apperr.New(apperr.InvalidName, "%s %+q contains a control character or a bidirectional override", field, name)
+		failure = apperr.New(apperr.InvalidName, "%s %+q contains a control character or a bidirectional override",
+			field, name)
 	default:
 		return name, nil
 	}

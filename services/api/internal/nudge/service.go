@@ -51,7 +51,9 @@ const recordStatement = `
 
 // Record stores one nudge for each candidate who is not the sender, done, blocked or already nudged
 // by the sender on the candidate's date. With a groupID, the caller holds that group's lock.
-func Record(db *gorm.DB, now time.Time, senderID uuid.UUID, groupID *uuid.UUID, candidates []journey.Progress) ([]Recorded, error) {
+func Record(
+	db *gorm.DB, now time.Time, senderID uuid.UUID, groupID *uuid.UUID, candidates []journey.Progress,
+) ([]Recorded, error) {
 	type recipient struct {
 		ID   uuid.UUID  `json:"id"`
 		Date rules.Date `json:"date"`
@@ -70,7 +72,8 @@ func Record(db *gorm.DB, now time.Time, senderID uuid.UUID, groupID *uuid.UUID, 
 // NudgeFriend nudges a friend who has not completed their today.
 func (s *Service) NudgeFriend(ctx context.Context, senderID, friendID uuid.UUID) error {
 	db, now := s.DB.WithContext(ctx), s.Now()
-	friends, err := journey.ListProgress(db, now, `SELECT friend_id FROM friendships WHERE user_id = ? AND friend_id = ?`, senderID, friendID)
+	friends, err := journey.ListProgress(db, now,
+		`SELECT friend_id FROM friendships WHERE user_id = ? AND friend_id = ?`, senderID, friendID)
 	switch {
 	case err != nil:
 		return err
@@ -84,7 +87,8 @@ func (s *Service) NudgeFriend(ctx context.Context, senderID, friendID uuid.UUID)
 		return err
 	}
 	if len(nudges) == 0 {
-		return apperr.New(apperr.AlreadyNudged, "the caller has already nudged toUserId %s on that user's today", friendID)
+		return apperr.New(apperr.AlreadyNudged, "the caller has already nudged toUserId %s on that user's today",
+			friendID)
 	}
 	s.Deliver(ctx, nudges)
 	return nil
@@ -107,5 +111,6 @@ func (s *Service) ListUnseen(ctx context.Context, userID uuid.UUID) (contract.Nu
 
 // MarkSeen ignores ids that are not nudges to userID.
 func (s *Service) MarkSeen(ctx context.Context, userID uuid.UUID, nudgeIDs []uuid.UUID) error {
-	return s.DB.WithContext(ctx).Exec(`UPDATE nudges SET is_seen = true WHERE to_user_id = ? AND id IN ?`, userID, nudgeIDs).Error
+	return s.DB.WithContext(ctx).Exec(`UPDATE nudges SET is_seen = true WHERE to_user_id = ? AND id IN ?`,
+		userID, nudgeIDs).Error
 }

@@ -81,7 +81,9 @@ func TestInviteLinksToAppWithUpperCaseCode(t *testing.T) {
 }
 
 func TestMalformedInviteCodeRendersNotFoundPage(t *testing.T) {
-	for _, path := range []string{"/invite/friend/K7M4Q", "/invite/friend/K7M4Q0", "/invite/group/K7M4QX", "/invite/group/%3Cb%3E"} {
+	for _, path := range []string{
+		"/invite/friend/K7M4Q", "/invite/friend/K7M4Q0", "/invite/group/K7M4QX", "/invite/group/%3Cb%3E",
+	} {
 		response := getPage(t, path, "")
 		assert.Equal(t, http.StatusNotFound, response.status, path)
 		assert.Contains(t, response.body, "This link is not complete", path)
@@ -100,6 +102,7 @@ func TestContentSecurityPolicyAllowsOnlyServedStylesheet(t *testing.T) {
 
 func TestInviteIgnoresPunctuationThatAMessengerAppendedToTheLink(t *testing.T) {
 	for _, suffix := range []string{".", ")", "%E2%80%8F", "%D8%8C"} {
-		assert.Contains(t, getPage(t, "/invite/friend/K7M4QX"+suffix, "").body, `"sahar://invite/friend/K7M4QX"`, suffix)
+		assert.Contains(t, getPage(t, "/invite/friend/K7M4QX"+suffix, "").body, `"sahar://invite/friend/K7M4QX"`,
+			suffix)
 	}
 }

@@ -65,7 +65,8 @@ func (p *Processor) Normalize(ctx context.Context, data []byte) ([]byte, error) 
 		return nil, fmt.Errorf("%w: decode pixels: %w", ErrInvalid, err)
 	}
 	var encoded bytes.Buffer
-	if err := imaging.Encode(&encoded, createThumbnail(decoded), imaging.JPEG, imaging.JPEGQuality(jpegQuality)); err != nil {
+	err = imaging.Encode(&encoded, createThumbnail(decoded), imaging.JPEG, imaging.JPEGQuality(jpegQuality))
+	if err != nil {
 		return nil, fmt.Errorf("encode photo as JPEG: %w", err)
 	}
 	return encoded.Bytes(), nil
@@ -87,7 +88,8 @@ func validateHeader(data []byte) error {
 		return fmt.Errorf("%w: dimensions are %dx%d", ErrInvalid, header.Width, header.Height)
 	}
 	if pixelCount > maxPixelCount {
-		return fmt.Errorf("%w: %dx%d pixels exceed the limit of %d", ErrTooLarge, header.Width, header.Height, maxPixelCount)
+		return fmt.Errorf("%w: %dx%d pixels exceed the limit of %d",
+			ErrTooLarge, header.Width, header.Height, maxPixelCount)
 	}
 	return nil
 }

@@ -31,8 +31,10 @@ func (l Limit) hashKey() string {
 const hitStatement = `
 	INSERT INTO rate_limits AS stored (key, hit_count, expires_at) VALUES (@key, 1, @expiresAt)
 	ON CONFLICT (key) DO UPDATE SET
-		hit_count = CASE WHEN stored.expires_at BETWEEN @now AND @horizon THEN stored.hit_count + 1 ELSE 1 END,
-		expires_at = CASE WHEN stored.expires_at BETWEEN @now AND @horizon THEN stored.expires_at ELSE excluded.expires_at END
+		hit_count = CASE WHEN stored.expires_at BETWEEN @now AND @horizon
+			THEN stored.hit_count + 1 ELSE 1 END,
+		expires_at = CASE WHEN stored.expires_at BETWEEN @now AND @horizon
+			THEN stored.expires_at ELSE excluded.expires_at END
 	RETURNING hit_count`
 
 // Consume records one hit on every limit. If one is exhausted, it records none and fails with code.
@@ -40,7 +42,10 @@ func Consume(db *gorm.DB, now time.Time, code apperr.Code, limits ...Limit) erro
 	return db.Transaction(func(tx *gorm.DB) error {
 		for _, limit := range limits {
 			hitCount, err := database.QueryValue[int](tx, hitStatement, database.Params{
-				"key": limit.hashKey(), "now": now, "expiresAt": now.Add(limit.Window), "horizon": now.Add(2 * limit.Window),
+				"key":       limit.hashKey(),
+				"now":       now,
+				"expiresAt": now.Add(limit.Window),
+				"horizon":   now.Add(2 * limit.Window),
 			})
 			if err != nil {
 				return err
@@ -57,7 +62,8 @@ func Consume(db *gorm.DB, now time.Time, code apperr.Code, limits ...Limit) erro
 // concurrent requests within the limit.
 func Refund(db *gorm.DB, limits ...Limit) error {
 	for _, limit := range limits {
-		err := db.Exec(`UPDATE rate_limits SET hit_count = hit_count - 1 WHERE key = ? AND hit_count > 0`, limit.hashKey()).Error
+		err := db.Exec(`UPDATE rate_limits SET hit_count = hit_count - 1 WHERE key = ? AND hit_count > 0`,
+			limit.hashKey()).Error
 		if err != nil {
 			return err
 		}

@@ -39,7 +39,12 @@ func (s *Service) SendReport(ctx context.Context, reporterID uuid.UUID, report c
 	if err != nil {
 		return err
 	}
-	limit := ratelimit.Limit{Name: "reports", Subject: reporterID.String(), MaxHits: reportsPerDay, Window: 24 * time.Hour}
+	limit := ratelimit.Limit{
+		Name:    "reports",
+		Subject: reporterID.String(),
+		MaxHits: reportsPerDay,
+		Window:  24 * time.Hour,
+	}
 	if err := ratelimit.Consume(db, s.Now(), apperr.RateLimited, limit); err != nil {
 		return err
 	}
