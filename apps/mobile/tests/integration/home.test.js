@@ -4,17 +4,13 @@ import { Text } from '../../src/components/common/Text';
 import { installFakeTimers } from '../support/fakeClock';
 import { listCompletedCounts } from '../support/fakeJourney';
 import { renderApp, settleApp } from '../support/renderApp';
+import { touchCounter } from '../support/touchCounter';
 
 jest.mock('../../src/components/common/Text', () => ({
   Text: jest.fn(jest.requireActual('../../src/components/common/Text').Text),
 }));
 
 installFakeTimers('2027-03-05T09:00:00Z');
-
-function touchCounter(fingerCount = 1) {
-  const changedTouches = Array.from({ length: fingerCount }, (_, identifier) => ({ identifier }));
-  fireEvent(screen.getByTestId('counter'), 'responderStart', { nativeEvent: { changedTouches } });
-}
 
 const getCountText = () => screen.getByTestId('count');
 
