@@ -37,5 +37,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'bench', testDir: 'tests/bench', timeout: 600_000 },
   ],
 });
