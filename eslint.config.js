@@ -12,6 +12,11 @@ function restrictLayer(layer, higherLayers) {
 const VIEW_LAYERS = ['screens', 'navigation', 'components'];
 const REACT_LAYERS = [...VIEW_LAYERS, 'hooks', 'context'];
 
+const LITERAL_TEXT_SELECTORS = [
+  'JSXText[value=/[A-Za-z\\u0600-\\u06FF]/]',
+  'JSXAttribute[name.name=/([lL]abel|[tT]itle|[mM]essage|caption|[hH]int|placeholder)$/] > Literal',
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/.cache/', '**/.expo/', '**/dist/', '**/test-results/', '**/*.d.ts']),
   expoConfig,
@@ -37,7 +42,17 @@ module.exports = defineConfig([
   },
   {
     files: ['apps/mobile/src/**'],
-    rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        ...LITERAL_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Move user-visible text to src/locales.',
+        })),
+      ],
+    },
   },
   {
     files: ['**/*.config.js', '**/*.mjs', 'scripts/**', 'apps/mobile/{tests,plugins}/**'],
