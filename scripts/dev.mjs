@@ -49,6 +49,7 @@ const logins = await waitForLogins();
 
 console.log(`
   Preview  http://localhost:${EXPO_PORT}
+  Phone    ${DEV_HOST ? `exp://${DEV_HOST}:${EXPO_PORT}` : 'set DEV_HOST to use Expo Go'}
   API      ${apiUrl}
 
   Test logins (sign-in codes are printed here, and shown in the DEV panel):
@@ -61,5 +62,5 @@ startProcess('expo', ['start', 'apps/mobile/dev', '--port', EXPO_PORT], {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-  ...(DEV_HOST && { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST }),
+  ...(DEV_HOST && { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST, EXPO_PUBLIC_API_HOST: DEV_HOST }),
 });
