@@ -34,7 +34,7 @@ const SCRIPTS = {
 const VARIANTS = {
   display: { fontSize: 34, lineHeight: 42, weight: 'bold', maxScale: 1.4 },
   title: { fontSize: 28, lineHeight: 36, weight: 'bold', maxScale: 1.5 },
-  heading: { fontSize: 20, lineHeight: 26, weight: 'semibold', maxScale: 2 },
+  heading: { fontSize: 20, lineHeight: 26, weight: 'semibold', maxScale: 1.75 },
   body: { fontSize: 16, lineHeight: 22, weight: 'regular', maxScale: 2 },
   bodyStrong: { fontSize: 16, lineHeight: 22, weight: 'semibold', maxScale: 2 },
   label: { fontSize: 14, lineHeight: 20, weight: 'regular', maxScale: 2 },

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },

@@ -4,10 +4,10 @@ import { sizes, spacing } from '../../styles';
 import { Text } from './Text';
 
 /** The header of a tab's first screen. Its children are the actions. */
-export function TitleHeader({ title, titleColor, children }) {
+export function TitleHeader({ title, titleProps, children }) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" color={titleColor} style={styles.title}>
+      <Text role="heading" variant="title" style={styles.title} {...titleProps}>
         {title}
       </Text>
       {children}

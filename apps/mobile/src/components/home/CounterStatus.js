@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useJourney } from '../../hooks/useJourney';
 import { Text } from '../common';
@@ -10,7 +9,7 @@ function selectStatus({ hasPendingTaps, syncProblem, isCompleted }) {
 }
 
 /** The quiet line under the counter. It says so when taps are waiting to be uploaded. */
-export function CounterStatus() {
+export function CounterStatus({ style }) {
   const { t } = useTranslation();
   const status = useJourney(selectStatus);
   return (
@@ -20,13 +19,9 @@ export function CounterStatus() {
       isCentered
       numberOfLines={2}
       maxFontSizeMultiplier={1.3}
-      style={styles.status}
+      style={style}
     >
       {t(`home.status.${status}`)}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexBasis: 72 },
-});

@@ -1,25 +1,23 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { JOURNEY_LENGTH } from '../../domain/goal';
-import { useJourney } from '../../hooks/useJourney';
+import { useDayHeading } from '../../hooks/useDayHeading';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Text } from '../common';
 
+// Above this scale, the heading would push the counter off a small screen.
+const MAX_FONT_SCALE = 1.4;
+
 export function DayHeading() {
-  const { t } = useTranslation();
-  const day = useJourney((journey) => journey.journeyDay);
-  const phase = useJourney((journey) => journey.phase);
+  const { title, phaseName, motto } = useDayHeading();
+  const isLargeText = useIsLargeText();
 
   return (
     <View>
-      <Text variant="heading" isCentered>
-        {t(day > JOURNEY_LENGTH ? 'day.number' : 'day.numberOfTotal', {
-          day,
-          total: JOURNEY_LENGTH,
-        })}
+      <Text variant="heading" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {title}
       </Text>
-      <Text variant="label" color="textSecondary" isCentered>
-        {t(`phases.${phase}.motto`)}
+      <Text variant="label" color="textSecondary" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {isLargeText ? phaseName : motto}
       </Text>
     </View>
   );

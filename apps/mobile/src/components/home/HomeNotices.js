@@ -22,7 +22,9 @@ export function HomeNotices({ children }) {
 
   return (
     <View style={styles.stack}>
-      <View style={[styles.layer, notice && styles.covered]}>{children}</View>
+      <View aria-hidden={Boolean(notice)} style={[styles.layer, notice && styles.covered]}>
+        {children}
+      </View>
       {notice && (
         <View style={[styles.layer, styles.topLayer]}>
           <Notice {...notice} />

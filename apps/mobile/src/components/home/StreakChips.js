@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useJourney } from '../../hooks/useJourney';
 import { sizes } from '../../styles';
 import { Chip, Touchable } from '../common';
@@ -14,6 +15,8 @@ export function StreakChips() {
   const streak = useJourney((journey) => journey.currentStreak);
   const freezesHeld = useJourney((journey) => journey.freezesHeld);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const streakText = isLargeText ? formatNumber(streak) : t('common.dayCount', { count: streak });
   const buttonProps = {
     accessibilityHint: t('streak.hint'),
     onPress: () => setIsSheetOpen(true),
@@ -27,7 +30,7 @@ export function StreakChips() {
         aria-label={t('home.streakLabel', { count: streak })}
         {...buttonProps}
       >
-        <Chip icon="flame" label={t('common.dayCount', { count: streak })} background="card" />
+        <Chip icon="flame" label={streakText} background="card" />
       </Touchable>
       <Touchable aria-label={t('home.freezesLabel', { count: freezesHeld })} {...buttonProps}>
         <Chip icon="snow" tone="frozen" label={formatNumber(freezesHeld)} />

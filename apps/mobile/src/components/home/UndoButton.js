@@ -4,7 +4,7 @@ import { useUser } from '../../context/UserContext';
 import { useJourney } from '../../hooks/useJourney';
 import { Button } from '../common';
 
-export function UndoButton() {
+export function UndoButton({ style }) {
   const { t } = useTranslation();
   const { journey } = useUser();
   const amount = useJourney((state) => state.undoAmount);
@@ -17,6 +17,7 @@ export function UndoButton() {
       label={amount > 1 ? t('home.undoAmount', { amount }) : t('home.undo')}
       disabled={amount === 0}
       onPress={journey.undo}
+      style={style}
     />
   );
 }

@@ -1,23 +1,19 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, ScreenBackground, TitleHeader } from '../../components/common';
-import { AddCountButton } from '../../components/home/AddCountButton';
+import { ScreenBackground } from '../../components/common';
 import { Counter } from '../../components/home/Counter';
-import { CounterStatus } from '../../components/home/CounterStatus';
+import { CounterActions } from '../../components/home/CounterActions';
 import { CurrentPhrase } from '../../components/home/CurrentPhrase';
 import { DayHeading } from '../../components/home/DayHeading';
+import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeNotices } from '../../components/home/HomeNotices';
-import { StreakChips } from '../../components/home/StreakChips';
 import { TapSurface } from '../../components/home/TapSurface';
-import { UndoButton } from '../../components/home/UndoButton';
 import { WeekStrip } from '../../components/home/WeekStrip';
 import { useCountTap } from '../../hooks/useCountTap';
 import { spacing } from '../../styles';
 
 export function HomeScreen({ navigation }) {
-  const { t } = useTranslation();
   const countTap = useCountTap();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -26,10 +22,7 @@ export function HomeScreen({ navigation }) {
 
   return (
     <ScreenBackground>
-      <TitleHeader title={t('common.appName')} titleColor="accent">
-        <StreakChips />
-        <AddCountButton />
-      </TitleHeader>
+      <HomeHeader />
       <ScrollView
         scrollEnabled={isOverflowing}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -43,17 +36,7 @@ export function HomeScreen({ navigation }) {
             <Counter />
           </View>
         </TapSurface>
-        <View style={styles.actions}>
-          <UndoButton />
-          <CounterStatus />
-          <Button
-            isCompact
-            variant="card"
-            icon="moon-outline"
-            label={t('focus.open')}
-            onPress={() => navigation.navigate('Focus')}
-          />
-        </View>
+        <CounterActions onOpenFocus={() => navigation.navigate('Focus')} />
         <HomeNotices>
           <WeekStrip />
         </HomeNotices>
@@ -71,5 +54,4 @@ const styles = StyleSheet.create({
   },
   tapSurface: { flexGrow: 1, marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
   counter: { flexGrow: 1, paddingTop: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
 });
