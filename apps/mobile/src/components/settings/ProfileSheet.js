@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DISPLAY_NAME_MAX_LENGTH } from '../../domain/typedInput';
 import { useUpdateAccount } from '../../hooks/useAccount';
 import { getErrorMessage } from '../../locales/errorMessage';
-import { Button, Confirmation, NameField, Sheet } from '../common';
+import { Button, Confirmation, Sheet } from '../common';
+import { DisplayNameField } from '../profile/DisplayNameField';
 
 export function ProfileSheet({ account, onClose }) {
   const { t } = useTranslation();
@@ -43,16 +43,7 @@ export function ProfileSheet({ account, onClose }) {
       title={t('settings.profile.title')}
       onClose={isDirty ? () => setIsAskingToDiscard(!isSubmitting) : onClose}
     >
-      <NameField
-        control={control}
-        name="displayName"
-        maxLength={DISPLAY_NAME_MAX_LENGTH}
-        label={t('onboarding.nameLabel')}
-        hint={t('onboarding.nameHint')}
-        autoComplete="given-name"
-        autoFocus
-        onSubmitEditing={() => saveName()}
-      />
+      <DisplayNameField control={control} autoFocus onSubmitEditing={() => saveName()} />
       <Button label={t('common.save')} isLoading={isSubmitting} onPress={saveName} />
     </Sheet>
   );

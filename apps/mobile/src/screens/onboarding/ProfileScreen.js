@@ -2,19 +2,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BackHeader,
-  Button,
-  Intro,
-  ListCard,
-  ListRow,
-  NameField,
-  Screen,
-} from '../../components/common';
+import { BackHeader, Button, Intro, ListCard, ListRow, Screen } from '../../components/common';
+import { DisplayNameField } from '../../components/profile/DisplayNameField';
 import { TimeZoneSheet } from '../../components/timeZone/TimeZoneSheet';
 import { useServices } from '../../context/ServicesContext';
 import { isKnownTimeZone } from '../../domain/calendar';
-import { DISPLAY_NAME_MAX_LENGTH } from '../../domain/typedInput';
 import { useFormat } from '../../hooks/useFormat';
 import { getTimeZoneLabel } from '../../locales/timeZones';
 
@@ -41,14 +33,7 @@ export function ProfileScreen({ navigation }) {
       footer={<Button label={t('common.continue')} onPress={submitProfile} />}
     >
       <Intro title={t('onboarding.title')} message={t('onboarding.message')} />
-      <NameField
-        control={control}
-        name="displayName"
-        maxLength={DISPLAY_NAME_MAX_LENGTH}
-        label={t('onboarding.nameLabel')}
-        hint={t('onboarding.nameHint')}
-        autoComplete="given-name"
-      />
+      <DisplayNameField control={control} />
       <ListCard>
         <ListRow
           icon="alarm-outline"
