@@ -17,6 +17,21 @@ function waitForLayout(page) {
   });
 }
 
+/** Scrolls each overflowing view to its end. Returns a handle to their previous offsets. */
+function scrollToEnd(page) {
+  return page.evaluateHandle(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter(
+      (element) =>
+        element.scrollHeight - element.scrollTop > element.clientHeight + 1 &&
+        getComputedStyle(element).overflowY === 'auto' &&
+        !element.closest('[aria-hidden=true]'),
+    );
+    const offsets = scrollViews.map((element) => [element, element.scrollTop]);
+    for (const element of scrollViews) element.scrollTop = element.scrollHeight;
+    return offsets;
+  });
+}
+
 async function createCapture(page, language) {
   const devTools = await page.context().newCDPSession(page);
 
@@ -46,6 +61,13 @@ async function createCapture(page, language) {
     await withLargeText(page, async () => {
       await saveScreenshot(name, 'large-text');
       expect.soft(await findOverflowingTexts(page), `large text in ${name}`).toEqual([]);
+      const scrollOffsets = await scrollToEnd(page);
+      if (await scrollOffsets.evaluate((offsets) => offsets.length > 0)) {
+        await saveScreenshot(name, 'large-text-end');
+      }
+      await scrollOffsets.evaluate((offsets) => {
+        for (const [element, offset] of offsets) element.scrollTop = offset;
+      });
     });
     await emulateDisplay(USUAL_DISPLAY);
     await waitForLayout(page);

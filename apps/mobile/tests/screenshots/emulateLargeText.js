@@ -1,5 +1,19 @@
 const FONT_SCALE = 2;
 
+/** Runs in the page. Sets the `fontScale` that each mounted `useWindowDimensions` returns. */
+function setFontScale(fontScale) {
+  const root = document.getElementById('root');
+  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
+  const fibers = [root[containerKey].stateNode.current];
+  for (const fiber of fibers) {
+    fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, fontScale });
+    }
+  }
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
 /** Runs in the page. Scales each text as a phone would, within the limits that its props set. */
 function scaleTexts(fontScale) {
   function getScale(element) {
@@ -31,7 +45,9 @@ function scaleTexts(fontScale) {
 
 /** Runs `action` with text at 200%, a setting that the browser preview does not have. */
 export async function withLargeText(page, action) {
+  await page.evaluate(setFontScale, FONT_SCALE);
   await page.evaluate(scaleTexts, FONT_SCALE);
   await action();
   await page.evaluate(() => void (document.adoptedStyleSheets = []));
+  await page.evaluate(setFontScale, 1);
 }

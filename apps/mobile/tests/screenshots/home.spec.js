@@ -81,6 +81,17 @@ defineScenes('Home on day 66', async ({ phone, server, capture }) => {
   await capture('home-day-66');
 });
 
+defineScenes('Crash recovery', async ({ phone, server, capture }) => {
+  await phone.signIn(await server.createUser());
+  await phone.page.evaluate(() => {
+    // Home formats the count on each tap, so its next render throws.
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: undefined });
+  });
+  await phone.tap();
+  await phone.getText(phone.t('states.crashed.title')).waitFor();
+  await capture('crash-recovery');
+});
+
 defineScenes('Practice settings', async ({ phone, server, capture }) => {
   await phone.signIn(await server.createUser());
   await phone.openTab('settings');

@@ -9,6 +9,11 @@ import {
 import { defineScenes } from './defineScenes';
 
 const LONGEST_NAME = 'Abdurrahman ibn Abdullah Yusuf';
+const LONGEST_NAMES = {
+  arabic: 'عبد الرحمن بن عبد الله الهاشمي',
+  emoji: '🌙'.repeat(30),
+  unbroken: 'W'.repeat(30),
+};
 
 defineScenes('Settings', async ({ phone, server, capture }) => {
   const { t } = phone;
@@ -48,6 +53,17 @@ defineScenes('Settings', async ({ phone, server, capture }) => {
   await closeSheet();
   await phone.getText(t('settings.offline')).scrollIntoViewIfNeeded();
   await capture('settings-offline');
+});
+
+defineScenes('Settings with the longest names', async ({ phone, server, capture }) => {
+  const user = await server.createUser();
+  await phone.signIn(user);
+  await phone.openTab('settings');
+  for (const [script, displayName] of Object.entries(LONGEST_NAMES)) {
+    await server.requestAs(user, 'PATCH', '/account', { displayName });
+    await phone.getText(displayName).waitFor();
+    await capture(`settings-name-${script}`);
+  }
 });
 
 defineScenes('Reminders', async ({ phone, server, capture }) => {
