@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 /**
  * Tracks an async action that touches no query cache. `run` never rejects: a failure is in `error`.
@@ -7,9 +7,12 @@ import { useState } from 'react';
 export function useAction(action) {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState(null);
+  // Two calls can arrive before the render that updates `isPending`.
+  const isRunning = useRef(false);
 
   async function run(...actionArguments) {
-    if (isPending) return;
+    if (isRunning.current) return;
+    isRunning.current = true;
     setIsPending(true);
     setError(null);
     try {
@@ -17,6 +20,7 @@ export function useAction(action) {
     } catch (actionError) {
       setError(actionError);
     } finally {
+      isRunning.current = false;
       setIsPending(false);
     }
   }

@@ -11,6 +11,7 @@ import { ACCOUNT_KEY, useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useFormat } from './useFormat';
 import { useJourney } from './useJourney';
+import { useOpenUrl } from './useOpenUrl';
 import { useStore } from './useStore';
 
 const PLANS_KEY = ['plans'];
@@ -58,8 +59,8 @@ export function usePlanSummary() {
 
 /** Returns a function that opens the store's page for changing or cancelling the subscription. */
 export function useOpenStoreSubscriptions() {
-  const { links } = useServices();
-  return () => links.openUrl(STORE_SUBSCRIPTIONS_URL);
+  const openUrl = useOpenUrl();
+  return () => openUrl(STORE_SUBSCRIPTIONS_URL);
 }
 
 /**
