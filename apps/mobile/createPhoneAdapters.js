@@ -26,7 +26,7 @@ export function createPhoneAdapters() {
     haptics,
     layoutDirection,
     links,
-    network: createNetwork(),
+    network: createNetwork(appState),
     notifications,
     photoPicker,
     platform: Platform.OS,

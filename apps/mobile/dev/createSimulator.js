@@ -2,6 +2,7 @@ import { AxiosError, getAdapter } from 'axios';
 
 import { createStore } from '../src/services/createStore';
 import { createStoredRecord } from '../src/services/createStoredRecord';
+import { joinUnsubscribes } from '../src/services/events';
 import { devApi } from './devApi';
 
 /**
@@ -71,8 +72,4 @@ export function createSimulator(adapters) {
       },
     },
   };
-}
-
-function joinUnsubscribes(...unsubscribes) {
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

@@ -13,6 +13,7 @@ export function createFakeLinks() {
       if (!globalThis.navigator?.webdriver) await Linking.openURL(url);
     },
     openSystemSettings: async () => opened.push('system-settings'),
+    getLaunchUrl: async () => null,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

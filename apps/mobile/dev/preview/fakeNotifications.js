@@ -14,10 +14,9 @@ const DEFAULTS = {
 export function createFakeNotifications(adapters) {
   const record = createStoredRecord(adapters, 'saharDev:notifications', DEFAULTS);
   const tapListeners = new Set();
-  let loading = null;
 
   async function getState() {
-    await (loading ??= record.load());
+    await record.load();
     const { permission, pending, delivered } = record.getState();
     const due = pending.filter(({ firesAt }) => firesAt <= adapters.clock.now());
     if (due.length > 0) {
@@ -56,6 +55,7 @@ export function createFakeNotifications(adapters) {
     getScheduledIds: async () => getIds((await getState()).pending),
     schedule: (notifications) => replacePending(getIds(notifications), notifications),
     cancel: (id) => replacePending([id], []),
+    dismissAll: () => updateState(() => ({ delivered: [] })),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

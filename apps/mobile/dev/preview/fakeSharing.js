@@ -10,5 +10,8 @@ export function createFakeSharing() {
     copyText: (copiedText) => recordShare({ copiedText }),
     shareText: (message) => recordShare({ message }),
     shareFile: recordShare,
+    async deleteSharedFiles() {
+      shared.splice(0, Infinity, ...shared.filter((item) => !item.fileName));
+    },
   };
 }

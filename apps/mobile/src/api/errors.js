@@ -27,6 +27,11 @@ export function isUnauthenticated(error) {
   return error instanceof ApiError && error.status === 401;
 }
 
+/** Returns whether the API refused the request's content, so that a resend would fail too. */
+export function isInputRejected(error) {
+  return error instanceof ApiError && [400, 413].includes(error.status);
+}
+
 export function createSessionEndedError() {
   const message = 'the session that started this request has ended';
   return new ApiError({ status: 401, code: 'unauthenticated', message });

@@ -8,7 +8,7 @@ import { addDays, getDayEnd, getInstantAt } from './calendar';
 
 export const MAX_REMINDER_COUNT = 3;
 /** iOS silently drops pending notifications past 64. */
-export const MAX_SCHEDULED_COUNT = 60;
+const MAX_SCHEDULED_COUNT = 60;
 
 /**
  * Returns `reminders` with an enabled one at `time`, in place of the one at `previousTime`. If

@@ -1,9 +1,10 @@
 import { savePushToken } from '../api/nudges';
+import { joinUnsubscribes } from './events';
 
 /** Gives the server this device's push token, and again whenever the system has replaced it. */
 export function createPushRegistration({ push, platform, appState, network }, client) {
   let savedToken = null;
-  let unsubscribes = [];
+  let unsubscribe = null;
 
   async function registerDevice() {
     if (!appState.isActive() || !network.isOnline()) return;
@@ -19,11 +20,14 @@ export function createPushRegistration({ push, platform, appState, network }, cl
 
   return {
     start() {
-      unsubscribes = [appState.subscribe(registerDevice), network.subscribe(registerDevice)];
+      unsubscribe = joinUnsubscribes(
+        appState.subscribe(registerDevice),
+        network.subscribe(registerDevice),
+      );
       registerDevice();
     },
     stop() {
-      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+      unsubscribe?.();
     },
   };
 }

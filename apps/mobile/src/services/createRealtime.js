@@ -1,5 +1,6 @@
 import { openSocket } from '../api/socket';
 import { getBackoffDelay } from './backoff';
+import { joinUnsubscribes } from './events';
 
 /**
  * Keeps one socket open while the app is in the foreground and online. Listeners receive the
@@ -8,7 +9,7 @@ import { getBackoffDelay } from './backoff';
 export function createRealtime(services) {
   const { auth, appState, network } = services;
   const listeners = new Set();
-  let unsubscribes = [];
+  let unsubscribe = null;
   /** The attempt that is open or opening: `{close?}`. */
   let connection = null;
   let retryTimer = null;
@@ -72,11 +73,14 @@ export function createRealtime(services) {
       };
     },
     start() {
-      unsubscribes = [appState.subscribe(updateConnection), network.subscribe(updateConnection)];
+      unsubscribe = joinUnsubscribes(
+        appState.subscribe(updateConnection),
+        network.subscribe(updateConnection),
+      );
       updateConnection();
     },
     stop() {
-      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+      unsubscribe?.();
       disconnect();
     },
   };

@@ -2,6 +2,7 @@ import { unlockOnSignOut } from './appLock/unlockOnSignOut';
 import { createAuth } from './auth/createAuth';
 import { createInvites } from './createInvites';
 import { createPreferences } from './createPreferences';
+import { eraseCopiesOnSignOut } from './eraseCopiesOnSignOut';
 import { createReminderScheduler } from './reminders/createReminderScheduler';
 
 /**
@@ -18,5 +19,6 @@ export function createServices(adapters) {
     preferences: createPreferences(adapters),
   };
   unlockOnSignOut(services);
+  eraseCopiesOnSignOut(services);
   return services;
 }

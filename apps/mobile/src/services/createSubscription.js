@@ -1,10 +1,10 @@
 import { submitReceipt } from '../api/billing';
-import { ApiError } from '../api/errors';
+import { isInputRejected } from '../api/errors';
 import { BillingError } from './adapters/billing';
 import { createRetryLoop } from './createRetryLoop';
 import { createStoredRecord } from './createStoredRecord';
+import { joinUnsubscribes, subscribeToForeground, subscribeToReconnect } from './events';
 
-const REJECTION_STATUSES = [400, 413];
 const FAILED_SYNC_PROBLEMS = ['offline', 'server'];
 
 const DEFAULT_RECORD = {
@@ -13,17 +13,13 @@ const DEFAULT_RECORD = {
   lastAnsweredReceipt: null,
 };
 
-const isRejection = (error) =>
-  error instanceof ApiError && REJECTION_STATUSES.includes(error.status);
-
 /** Carries the store's receipts to the server, which alone decides who has Premium. */
 export function createSubscription({ services, client, storage, journey, userId }) {
   const { billing, appState, network, clock, crashReports } = services;
   const record = createStoredRecord({ ...services, storage }, 'receipts', DEFAULT_RECORD);
   const submitLoop = createRetryLoop(submitQueue);
   const rejections = new WeakMap();
-  let loading = null;
-  let unsubscribes = [];
+  let unsubscribe = null;
 
   const getQueue = () => record.getState().queue;
 
@@ -36,7 +32,7 @@ export function createSubscription({ services, client, storage, journey, userId 
         // The phone learns of the period only from the journey, so the receipt waits for that too.
         if (FAILED_SYNC_PROBLEMS.includes(journey.getState().syncProblem)) return false;
       } catch (error) {
-        if (!isRejection(error)) return false;
+        if (!isInputRejected(error)) return false;
         rejections.set(submission, error);
       }
       await record.update({ queue: getQueue().slice(1), lastAnsweredReceipt: submission.receipt });
@@ -47,7 +43,7 @@ export function createSubscription({ services, client, storage, journey, userId 
   /** Stores and submits a receipt that the user asked for. Rejects only if the server refuses it. */
   async function claimReceipt(receipt) {
     const submission = { receipt, keepHolder: false };
-    await loading;
+    await record.load();
     await record.update({ queue: [...getQueue(), submission] });
     await submitLoop.runNow();
     if (rejections.has(submission)) throw rejections.get(submission);
@@ -68,7 +64,7 @@ export function createSubscription({ services, client, storage, journey, userId 
 
   /** Picks up a renewal, a refund or an approved purchase, and resubmits stored receipts. */
   async function refresh() {
-    await loading;
+    await record.load();
     await enqueueNewReceipt();
     submitLoop.resetBackoff();
     await submitLoop.runNow();
@@ -88,19 +84,18 @@ export function createSubscription({ services, client, storage, journey, userId 
     refresh,
 
     async start() {
-      loading ??= record.load();
       submitLoop.resume();
-      unsubscribes = [
-        appState.subscribe((isActive) => isActive && refresh()),
-        network.subscribe((isOnline) => isOnline && refresh()),
+      unsubscribe = joinUnsubscribes(
+        subscribeToForeground(appState, refresh),
+        subscribeToReconnect(network, refresh),
         // A period can end while the app is open, and the store then holds its renewal.
         subscribeToExpiry(refresh),
-      ];
+      );
       await refresh();
     },
 
     stop() {
-      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+      unsubscribe?.();
       submitLoop.pause();
     },
 

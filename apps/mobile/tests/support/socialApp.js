@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeWebSockets } from './fakeWebSocket';
 import { renderApp, settleApp } from './renderApp';
 
-export const FRIEND = {
+const FRIEND = {
   id: 'bilal',
   displayName: 'Bilal',
   status: 'pending',

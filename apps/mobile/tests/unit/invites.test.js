@@ -7,6 +7,7 @@ import { createFakeStorage } from '../support/fakeStorage';
 installFakeTimers('2027-03-05T09:00:00Z');
 
 const FRIEND_INVITE = { kind: 'friend', code: 'K7M4QX' };
+const FRIEND_URL = 'sahar://invite/friend/K7M4QX';
 
 test.each([
   'k7m4qx',
@@ -40,27 +41,49 @@ test('only an 8-character code is split for display', () => {
 });
 
 describe('the pending invite', () => {
-  async function launchApp(storage, launchUrl) {
-    const links = createFakeLinks();
+  async function launchApp(storage, launchUrl = null) {
+    const links = { ...createFakeLinks(), getLaunchUrl: async () => launchUrl };
     const invites = createInvites({ storage, links });
     invites.start();
-    if (launchUrl) links.receiveUrl(launchUrl);
     await advanceTime();
-    return invites;
+    return { ...invites, receiveUrl: links.receiveUrl };
   }
 
   async function createStorageWithInvite() {
     const storage = createFakeStorage();
-    await launchApp(storage, 'sahar://invite/friend/K7M4QX');
+    await launchApp(storage, FRIEND_URL);
     return storage;
   }
+
+  async function createStorageWithAnsweredInvite() {
+    const storage = createFakeStorage();
+    await (await launchApp(storage, FRIEND_URL)).clear();
+    return storage;
+  }
+
+  test('does not return when the system repeats the launch URL', async () => {
+    const invites = await launchApp(await createStorageWithAnsweredInvite(), FRIEND_URL);
+    expect(invites.getState().invite).toBeNull();
+  });
+
+  test('returns when its link opens the running app', async () => {
+    const invites = await launchApp(await createStorageWithAnsweredInvite(), FRIEND_URL);
+    invites.receiveUrl(FRIEND_URL);
+    expect(invites.getState().invite).toEqual(FRIEND_INVITE);
+  });
+
+  test('returns when its link launches the app after an ordinary launch', async () => {
+    const storage = await createStorageWithAnsweredInvite();
+    await launchApp(storage);
+    expect((await launchApp(storage, FRIEND_URL)).getState().invite).toEqual(FRIEND_INVITE);
+  });
 
   test('survives a restart', async () => {
     const invites = await launchApp(await createStorageWithInvite());
     expect(invites.getState().invite).toEqual(FRIEND_INVITE);
   });
 
-  test('is replaced by a link that arrives while storage is being read', async () => {
+  test('is replaced by another link that launches the app', async () => {
     const storage = await createStorageWithInvite();
     const invites = await launchApp(storage, 'sahar://invite/group/R8TW3NPE');
     expect(invites.getState().invite).toEqual({ kind: 'group', code: 'R8TW3NPE' });

@@ -75,6 +75,9 @@ export const notifications = {
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+  /** Removes the delivered notifications from the system's list. */
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   /** Calls `listener` for the tap that launched the app, if any, and for each later one. */
   subscribeToTaps(listener) {
     function handleTap() {

@@ -12,13 +12,15 @@ async function loadPlayers() {
   return { tap: createPlayer(tap), milestone: createPlayer(milestone), goal: createPlayer(goal) };
 }
 
-/** The audible twin of the haptics adapter. The audio session is untouched until the first sound. */
+/** Has the interface of the haptics adapter. The audio session is untouched until the first sound. */
 export function createSounds() {
-  let players = null;
+  let loading = null;
 
   async function playSound(name) {
-    players ??= loadPlayers();
-    const player = (await players)[name];
+    // iOS can refuse the audio session. This sound is then skipped, and the next one tries again.
+    loading ??= loadPlayers().catch(() => (loading = null));
+    const player = (await loading)?.[name];
+    if (!player) return;
     // iOS defaults to an unlimited seek tolerance, which can skip a sound this short.
     await player.seekTo(0, 0, 0);
     player.play();

@@ -1,6 +1,7 @@
 import { i18n } from '../../locales/i18n';
 import { createStore } from '../createStore';
 import { createStoredRecord } from '../createStoredRecord';
+import { joinUnsubscribes, subscribeToForeground, subscribeToLanguageChange } from '../events';
 import { createLockConfiguration, getLockedFrom, getLockExpiry } from './lockConfiguration';
 
 const DEFAULT_SETTINGS = { isEnabled: false, wasRevoked: false };
@@ -19,8 +20,7 @@ export function createLock({ services, storage, journey, userId }) {
   const { appLock, appState, auth, crashReports } = services;
   const settings = createStoredRecord({ ...services, storage }, 'appLock', DEFAULT_SETTINGS);
   const store = createStore(INITIAL_STATE);
-  let loading = null;
-  let unsubscribes = [];
+  let unsubscribe = null;
   let appliedConfiguration = null;
   let latestReadId = 0;
 
@@ -71,7 +71,7 @@ export function createLock({ services, storage, journey, userId }) {
 
   /** The two halves run in parallel, because a permission check can take seconds on iOS. */
   async function refresh() {
-    await loading;
+    await settings.load();
     await Promise.all([applyInBackground(), readNativeState().catch(handleReadError)]);
   }
 
@@ -87,18 +87,16 @@ export function createLock({ services, storage, journey, userId }) {
     refresh,
 
     async start() {
-      loading ??= settings.load();
-      i18n.on('languageChanged', applyInBackground);
-      unsubscribes = [
+      unsubscribe = joinUnsubscribes(
         journey.subscribe(handleJourneyChange),
-        appState.subscribe((isActive) => isActive && refresh()),
-        () => i18n.off('languageChanged', applyInBackground),
-      ];
+        subscribeToForeground(appState, refresh),
+        subscribeToLanguageChange(i18n, applyInBackground),
+      );
       await refresh();
     },
 
     stop() {
-      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+      unsubscribe?.();
     },
 
     /** @param {import('../adapters/appLock').PermissionName} name */

@@ -1,5 +1,6 @@
 import { createRetryLoop } from '../createRetryLoop';
 import { createStore } from '../createStore';
+import { subscribeToSignOut } from '../events';
 
 const getEmptyPlan = () => [];
 
@@ -48,9 +49,7 @@ export function createReminderScheduler({ auth, notifications, crashReports }) {
     return loop.runNow();
   }
 
-  auth.subscribe(({ status }) => {
-    if (status === 'signedOut') followPlan(getEmptyPlan);
-  });
+  subscribeToSignOut(auth, () => followPlan(getEmptyPlan));
 
   return {
     getState: store.getState,

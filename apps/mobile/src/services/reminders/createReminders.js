@@ -3,6 +3,12 @@ import { fetchReminders, uploadReminders } from '../../api/reminders';
 import { i18n } from '../../locales/i18n';
 import { createRetryLoop } from '../createRetryLoop';
 import { createStore } from '../createStore';
+import {
+  joinUnsubscribes,
+  subscribeToForeground,
+  subscribeToLanguageChange,
+  subscribeToReconnect,
+} from '../events';
 import { createNotificationPlan } from './createNotificationPlan';
 import { createReminderRecord } from './reminderRecord';
 
@@ -14,9 +20,8 @@ export function createReminders({ services, client, userId, storage, journey }) 
   const record = createReminderRecord(services, storage);
   const store = createStore({ settings: null, isDirty: false, syncError: null });
   const syncLoop = createRetryLoop(runSync);
-  let loading = null;
   let isRunning = false;
-  let unsubscribes = [];
+  let unsubscribe = null;
   let plannedJourney = {};
 
   const getPlan = () =>
@@ -40,14 +45,12 @@ export function createReminders({ services, client, userId, storage, journey }) 
     if (hasNewSettings) schedule();
   }
 
-  function handleAppStateChange(isActive) {
-    if (!isActive) return;
+  function handleForeground() {
     schedule();
     syncLoop.runNow();
   }
 
-  function handleNetworkChange(isOnline) {
-    if (!isOnline) return;
+  function handleReconnect() {
     syncLoop.resetBackoff();
     syncLoop.runNow();
   }
@@ -64,7 +67,7 @@ export function createReminders({ services, client, userId, storage, journey }) 
   }
 
   async function runSync() {
-    await loading;
+    await record.load();
     // A reconnect starts the next attempt.
     if (!isRunning || !network.isOnline()) return true;
     try {
@@ -99,16 +102,14 @@ export function createReminders({ services, client, userId, storage, journey }) 
     async start() {
       isRunning = true;
       syncLoop.resume();
-      i18n.on('languageChanged', schedule);
-      unsubscribes = [
-        () => i18n.off('languageChanged', schedule),
+      unsubscribe = joinUnsubscribes(
+        subscribeToLanguageChange(i18n, schedule),
         record.subscribe(handleRecordChange),
         journey.subscribe(handleJourneyChange),
-        appState.subscribe(handleAppStateChange),
-        network.subscribe(handleNetworkChange),
-      ];
-      loading ??= record.load();
-      await loading;
+        subscribeToForeground(appState, handleForeground),
+        subscribeToReconnect(network, handleReconnect),
+      );
+      await record.load();
       syncLoop.runNow();
     },
 
@@ -116,7 +117,7 @@ export function createReminders({ services, client, userId, storage, journey }) 
     stop() {
       isRunning = false;
       syncLoop.pause();
-      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+      unsubscribe?.();
     },
   };
 }

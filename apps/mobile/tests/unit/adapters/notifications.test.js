@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -95,4 +96,9 @@ describe('subscribeToTaps', () => {
     const [{ value }] = Notifications.addNotificationResponseReceivedListener.mock.results;
     expect(value.remove).toHaveBeenCalledTimes(1);
   });
+});
+
+test('dismissAll removes the delivered notifications', async () => {
+  await notifications.dismissAll();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

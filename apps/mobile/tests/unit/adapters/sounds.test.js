@@ -41,3 +41,11 @@ test('reuses one player for each sound, also during loading', async () => {
   ]);
   expect(getPlayers().map(({ play }) => play.mock.calls.length)).toEqual([2, 1, 1]);
 });
+
+test('plays the next sound after the audio session was refused', async () => {
+  setAudioModeAsync.mockRejectedValueOnce(new Error('simulated audio session failure'));
+  const sounds = createSounds();
+  await sounds.playTap();
+  await sounds.playTap();
+  expect(getPlayers()[0].play).toHaveBeenCalledTimes(1);
+});
