@@ -150,6 +150,7 @@ func enableStatementCounts(server *devserver.Server) {
 	}
 	callbacks := server.Auth.DB.Callback()
 	_ = callbacks.Query().Register("count", increment)
+	_ = callbacks.Row().Register("count", increment)
 	_ = callbacks.Raw().Register("count", increment)
 }
 

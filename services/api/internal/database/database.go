@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -54,7 +55,7 @@ func Open(ctx context.Context, config Config) (*Database, error) {
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connConfig)
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(sendUUIDsAsText))
 	pool.SetMaxOpenConns(config.MaxConnections)
 	pool.SetMaxIdleConns(config.MaxConnections)
 	pool.SetConnMaxIdleTime(connMaxIdleTime)
@@ -71,6 +72,14 @@ func Open(ctx context.Context, config Config) (*Database, error) {
 		return nil, errors.Join(fmt.Errorf("initialize GORM: %w", err), pool.Close())
 	}
 	return &Database{ORM: orm, Pool: pool}, nil
+}
+
+// sendUUIDsAsText matches the string that uuid.UUID yields. By default pgx first fails to encode
+// that string as binary, then parses it, for every parameter.
+func sendUUIDsAsText(_ context.Context, conn *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	return nil
 }
 
 // Migrate applies the pending migrations. An advisory lock serializes concurrent callers.

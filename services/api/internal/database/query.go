@@ -2,6 +2,8 @@ package database
 
 import (
 	"encoding/json"
+	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -17,6 +19,38 @@ type JSON struct{ Data any }
 // MarshalJSON implements json.Marshaler, which pgx uses for a json or jsonb parameter.
 func (j JSON) MarshalJSON() ([]byte, error) {
 	return json.Marshal(j.Data)
+}
+
+// Scan implements sql.Scanner for a Data that is a pointer. NULL leaves it unchanged.
+func (j JSON) Scan(source any) error {
+	switch source := source.(type) {
+	case nil:
+		return nil
+	case []byte:
+		return json.Unmarshal(source, j.Data)
+	default:
+		return fmt.Errorf("cannot scan %T as JSON", source)
+	}
+}
+
+// ScanRows is QueryRows without GORM's reflection, for the queries where a profile shows its cost.
+// listFields returns a pointer for each column, in the order of the query.
+func ScanRows[Row any](db *gorm.DB, listFields func(*Row) []any, query string, arguments ...any) (scanned []Row, err error) {
+	rows, err := db.Raw(query, arguments...).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer func() { err = errors.Join(err, rows.Close()) }()
+	var row, emptyRow Row
+	fields := listFields(&row)
+	for rows.Next() {
+		row = emptyRow
+		if err := rows.Scan(fields...); err != nil {
+			return nil, err
+		}
+		scanned = append(scanned, row)
+	}
+	return scanned, rows.Err()
 }
 
 // QueryRows returns the rows of query. The slice is never nil, so it encodes as a JSON array.

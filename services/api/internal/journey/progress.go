@@ -15,11 +15,18 @@ import (
 	"sahar/api/internal/rules"
 )
 
-// Profile is a journey with the user's columns that decide what others see.
-type Profile struct {
-	Record
+// userProfile is a journey with the user's columns that decide what others see.
+type userProfile struct {
+	journeyRecord
 	DisplayName string
 	Sharing     contract.Sharing
+}
+
+const profileColumns = recordColumns + `, users.display_name, users.sharing`
+
+// listFields returns the destinations of profileColumns.
+func (p *userProfile) listFields() []any {
+	return append(p.journeyRecord.listFields(), &p.DisplayName, &p.Sharing)
 }
 
 // Progress is a user's own today. The numbers are unexported, so that they reach other users only
@@ -41,12 +48,12 @@ func (p Progress) DescribeForFriends() contract.FriendProgress {
 		view.Status = rules.Completed
 	}
 	if p.sharesNumbers {
-		view.Count, view.Goal, view.CurrentStreak = &p.count, &p.goal, &p.currentStreak
+		view.Count, view.Goal, view.CurrentStreak = new(p.count), new(p.goal), new(p.currentStreak)
 	}
 	return view
 }
 
-func (p *Profile) describeProgress(line *timeline) Progress {
+func (p *userProfile) describeProgress(line *timeline) Progress {
 	today := line.getToday()
 	progress := Progress{UserID: p.UserID, DisplayName: p.DisplayName, Today: today.Date, IsCompleted: today.Status == rules.Completed}
 	if p.Sharing == contract.SharingProgress {
@@ -59,14 +66,15 @@ func (p *Profile) describeProgress(line *timeline) Progress {
 // ListProgress returns the progress of the users that the subquery userIDQuery selects, sorted by
 // name. It replays the dates since each user's last request in memory and writes nothing.
 func ListProgress(db *gorm.DB, now time.Time, userIDQuery string, arguments ...any) ([]Progress, error) {
-	profiles, err := database.QueryRows[Profile](db, `
-		SELECT journeys.*, users.display_name, users.sharing FROM users JOIN journeys ON journeys.user_id = users.id
+	profiles, err := database.ScanRows(db, (*userProfile).listFields, `
+		SELECT `+profileColumns+` FROM users JOIN journeys ON journeys.user_id = users.id
 		WHERE users.id = ANY (ARRAY(`+userIDQuery+`)) ORDER BY lower(users.display_name), users.id`, arguments...)
 	if err != nil {
 		return nil, err
 	}
 	list := make([]Progress, len(profiles))
-	for index, profile := range profiles {
+	for index := range profiles {
+		profile := &profiles[index]
 		line, err := profile.loadTimeline(db, profile.OpenDate, now)
 		if err != nil {
 			return nil, err
@@ -79,8 +87,7 @@ func ListProgress(db *gorm.DB, now time.Time, userIDQuery string, arguments ...a
 
 // GetCalendar returns the calendar of an onboarded user.
 func GetCalendar(db *gorm.DB, userID uuid.UUID) (rules.Calendar, error) {
-	var record Record
-	err := db.Raw(`SELECT calendar FROM journeys WHERE user_id = ?`, userID).Take(&record).Error
+	record, err := loadRecord(db, userID, "")
 	return record.Calendar, err
 }
 

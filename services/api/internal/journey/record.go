@@ -8,23 +8,40 @@ import (
 	"gorm.io/gorm"
 
 	"sahar/api/internal/contract"
+	"sahar/api/internal/database"
 	"sahar/api/internal/rules"
 )
 
-// Record is a row of journeys. The migration describes its columns. It is exported because GORM
-// scans only exported embedded structs.
-type Record struct {
+// journeyRecord is a row of journeys. The migration describes its columns.
+type journeyRecord struct {
 	UserID           uuid.UUID
 	StartDate        rules.Date
-	Calendar         rules.Calendar `gorm:"serializer:json"`
+	Calendar         rules.Calendar
 	Revision         int64
 	HistoryRevision  int64
-	PremiumPeriods   []rules.Period `gorm:"serializer:json"`
+	PremiumPeriods   []rules.Period
 	LastRecordedDate rules.Date
 	OpenDate         rules.Date
 	OpenGoal         int
 	OpenCount        int
 	rules.Totals
+}
+
+// recordColumns names each column, because a prepared SELECT * fails once a migration adds one.
+// The two JSON lists are NULL when empty, so that the usual row needs no JSON decoding.
+const recordColumns = `journeys.user_id, start_date, revision, history_revision,
+	calendar ->> 'initialZone', calendar -> 'changes', nullif(premium_periods, '[]'),
+	last_recorded_date, open_date, open_goal, open_count,
+	current_streak, best_streak, freezes_held, consecutive_completed`
+
+// listFields returns the destinations of recordColumns.
+func (r *journeyRecord) listFields() []any {
+	return []any{
+		&r.UserID, &r.StartDate, &r.Revision, &r.HistoryRevision,
+		&r.Calendar.InitialZone, database.JSON{Data: &r.Calendar.Changes}, database.JSON{Data: &r.PremiumPeriods},
+		&r.LastRecordedDate, &r.OpenDate, &r.OpenGoal, &r.OpenCount,
+		&r.CurrentStreak, &r.BestStreak, &r.FreezesHeld, &r.ConsecutiveCompleted,
+	}
 }
 
 // dayRecord is a row of day_records.
@@ -45,18 +62,18 @@ func (t *timeline) getToday() dayRecord {
 }
 
 // getToday never precedes StartDate, even if the clock moved back.
-func (r *Record) getToday(now time.Time) rules.Date {
+func (r *journeyRecord) getToday(now time.Time) rules.Date {
 	return max(r.StartDate, r.Calendar.GetToday(now))
 }
 
-func (r *Record) getJourneyDay(date rules.Date) int {
+func (r *journeyRecord) getJourneyDay(date rules.Date) int {
 	return int(date-r.StartDate) + 1
 }
 
 // loadTimeline returns an unreplayed timeline that starts at earliestDate or before. It continues
 // from the cached totals without a query, unless earliestDate precedes OpenDate or a clock that
 // moved back has left records after OpenDate.
-func (r *Record) loadTimeline(db *gorm.DB, earliestDate rules.Date, now time.Time) (*timeline, error) {
+func (r *journeyRecord) loadTimeline(db *gorm.DB, earliestDate rules.Date, now time.Time) (*timeline, error) {
 	today := r.getToday(now)
 	if min(earliestDate, today) >= r.OpenDate && r.LastRecordedDate == r.OpenDate {
 		days := r.createEmptyDays(r.OpenDate, today)
@@ -74,7 +91,7 @@ func (r *Record) loadTimeline(db *gorm.DB, earliestDate rules.Date, now time.Tim
 	return &timeline{days: days}, nil
 }
 
-func (r *Record) createEmptyDays(firstDate, lastDate rules.Date) []dayRecord {
+func (r *journeyRecord) createEmptyDays(firstDate, lastDate rules.Date) []dayRecord {
 	days := make([]dayRecord, lastDate-firstDate+1)
 	for index := range days {
 		days[index].Date = firstDate + rules.Date(index)
@@ -84,7 +101,7 @@ func (r *Record) createEmptyDays(firstDate, lastDate rules.Date) []dayRecord {
 }
 
 // replayTimeline derives each day's freeze limit and status, and the timeline's totals.
-func (r *Record) replayTimeline(line *timeline, now time.Time) {
+func (r *journeyRecord) replayTimeline(line *timeline, now time.Time) {
 	exemptDates := r.Calendar.ListExemptDates(now)
 	line.totals = line.initialTotals
 	for index := range line.days {
@@ -103,7 +120,7 @@ func (r *Record) replayTimeline(line *timeline, now time.Time) {
 }
 
 // describeJourney returns the API's view of the replayed timeline, with the given days.
-func (r *Record) describeJourney(line *timeline, days []contract.JourneyDay, now time.Time) contract.Journey {
+func (r *journeyRecord) describeJourney(line *timeline, days []contract.JourneyDay, now time.Time) contract.Journey {
 	calendar := contract.Calendar{TimeZone: r.Calendar.GetZone(now).String(), ExemptDates: r.Calendar.ListExemptDates(now)}
 	effective, pending := r.Calendar.SplitChanges(now)
 	if len(effective) > 0 {
@@ -124,7 +141,7 @@ func (r *Record) describeJourney(line *timeline, days []contract.JourneyDay, now
 		Days:           days,
 		Revision:       r.Revision,
 		ServerNow:      now,
-		PremiumPeriods: r.PremiumPeriods,
+		PremiumPeriods: append([]rules.Period{}, r.PremiumPeriods...),
 		Calendar:       calendar,
 	}
 }

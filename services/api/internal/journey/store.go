@@ -1,6 +1,7 @@
 package journey
 
 import (
+	"cmp"
 	"errors"
 	"slices"
 	"time"
@@ -40,7 +41,7 @@ const saveStatement = `
 
 // saveTimeline stores the replayed timeline and batchIDs as the next revision. storedDays is the
 // timeline as it was loaded. It writes the days that differ from it, and all from OpenDate on.
-func (r *Record) saveTimeline(db *gorm.DB, line *timeline, storedDays []dayRecord, batchIDs []uuid.UUID, now time.Time) error {
+func (r *journeyRecord) saveTimeline(db *gorm.DB, line *timeline, storedDays []dayRecord, batchIDs []uuid.UUID, now time.Time) error {
 	today, nextRevision := line.getToday(), r.Revision+1
 	var changedDays []dayRecord
 	for index, day := range line.days {
@@ -72,16 +73,26 @@ func (r *Record) saveTimeline(db *gorm.DB, line *timeline, storedDays []dayRecor
 
 // listDays returns the days before endDate that were written after sinceRevision, oldest first.
 func listDays(db *gorm.DB, userID uuid.UUID, endDate rules.Date, sinceRevision int64) ([]dayRecord, error) {
-	return database.QueryRows[dayRecord](db, `
+	listFields := func(day *dayRecord) []any {
+		return []any{&day.Date, &day.Goal, &day.Count, &day.Status, &day.FreezeLimit, &day.Revision}
+	}
+	return database.ScanRows(db, listFields, `
 		SELECT date, goal, count, status, freeze_limit, revision FROM day_records
 		WHERE user_id = ? AND date < ? AND revision > ? ORDER BY date`, userID, endDate, sinceRevision)
 }
 
+func loadRecord(db *gorm.DB, userID uuid.UUID, lockClause string) (journeyRecord, error) {
+	records, err := database.ScanRows(db, (*journeyRecord).listFields,
+		`SELECT `+recordColumns+` FROM journeys WHERE user_id = ? `+lockClause, userID)
+	if len(records) == 0 {
+		return journeyRecord{}, cmp.Or(err, gorm.ErrRecordNotFound)
+	}
+	return records[0], err
+}
+
 // lockRecord returns the user's journey, locked until tx ends.
-func lockRecord(tx *gorm.DB, userID uuid.UUID) (Record, error) {
-	var record Record
-	err := tx.Raw(`SELECT * FROM journeys WHERE user_id = ? FOR NO KEY UPDATE`, userID).Take(&record).Error
-	return record, err
+func lockRecord(tx *gorm.DB, userID uuid.UUID) (journeyRecord, error) {
+	return loadRecord(tx, userID, "FOR NO KEY UPDATE")
 }
 
 // RequestZone schedules zone for the end of the user's current date and returns the new revision.

@@ -1,6 +1,7 @@
 package journey
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"slices"
@@ -18,15 +19,19 @@ const maxDayCount = 1_000_000
 
 // uploadState is everything that the usual upload reads, from one snapshot.
 type uploadState struct {
-	Profile
-	FriendIDs      []uuid.UUID `gorm:"serializer:json;column:friend_ids"`
-	StoredBatchIDs []uuid.UUID `gorm:"serializer:json;column:stored_batch_ids"`
+	userProfile
+	FriendIDs, StoredBatchIDs []uuid.UUID
+}
+
+// listFields returns the destinations of uploadStateQuery.
+func (u *uploadState) listFields() []any {
+	return append(u.userProfile.listFields(), database.JSON{Data: &u.FriendIDs}, database.JSON{Data: &u.StoredBatchIDs})
 }
 
 // The scalar subquery forces one index probe per batch id. With a join, EXISTS or ANY, the planner
 // may scan all of the user's batch ids instead, which grows with their history.
 const uploadStateQuery = `
-	SELECT journeys.*, users.display_name, users.sharing,
+	SELECT ` + profileColumns + `,
 		(SELECT json_agg(friend_id) FROM friendships WHERE friendships.user_id = users.id) AS friend_ids,
 		(SELECT json_agg(batch_id) FROM json_array_elements_text(?) batch_id WHERE (
 			SELECT true FROM tap_batches WHERE tap_batches.user_id = users.id AND tap_batches.id = CAST(batch_id AS uuid)
@@ -84,19 +89,20 @@ func (s *Service) loadUploadState(ctx context.Context, session auth.Session, bat
 	for index, batch := range batches {
 		batchIDs[index] = batch.ID
 	}
-	state, isFound, err := database.QueryRow[uploadState](s.DB.WithContext(ctx), uploadStateQuery, database.JSON{Data: batchIDs}, session.ID)
-	if isFound || err != nil {
-		return state, err
+	states, err := database.ScanRows(s.DB.WithContext(ctx), (*uploadState).listFields,
+		uploadStateQuery, database.JSON{Data: batchIDs}, session.ID)
+	if err != nil {
+		return uploadState{}, err
 	}
-	if err := s.Auth.CheckSession(ctx, session, true); err != nil {
-		return state, err
+	if len(states) > 0 {
+		return states[0], nil
 	}
-	// Onboarding committed between the two queries.
-	return state, errRevisionConflict
+	// If the session is valid, onboarding committed between the two queries.
+	return uploadState{}, cmp.Or(s.Auth.CheckSession(ctx, session, true), errRevisionConflict)
 }
 
 // clampDate makes a date before StartDate count toward StartDate.
-func (r *Record) clampDate(date rules.Date) rules.Date {
+func (r *journeyRecord) clampDate(date rules.Date) rules.Date {
 	return max(date, r.StartDate)
 }
 
@@ -122,7 +128,7 @@ func (u *uploadState) applyBatches(line *timeline, batches []contract.TapBatch) 
 
 // selectResponseDays returns today, the upload's dates and the days written after SinceRevision.
 // r.HistoryRevision is still the loaded one, which covers every day before the timeline.
-func (r *Record) selectResponseDays(db *gorm.DB, line *timeline, upload contract.TapUpload) ([]contract.JourneyDay, error) {
+func (r *journeyRecord) selectResponseDays(db *gorm.DB, line *timeline, upload contract.TapUpload) ([]contract.JourneyDay, error) {
 	sinceRevision := r.Revision
 	if upload.SinceRevision != nil {
 		sinceRevision = *upload.SinceRevision

@@ -28,6 +28,16 @@ func (z *Zone) UnmarshalText(name []byte) (err error) {
 	return err
 }
 
+// Scan implements sql.Scanner.
+func (z *Zone) Scan(source any) (err error) {
+	name, ok := source.(string)
+	if !ok {
+		return fmt.Errorf("cannot scan %T into Zone", source)
+	}
+	*z, err = LoadZone(name)
+	return err
+}
+
 // findDateStart returns the first instant of date. An offset transition can remove or repeat 00:00,
 // so the offsets of the previous and the next day each give a candidate.
 func (z Zone) findDateStart(date Date) time.Time {
