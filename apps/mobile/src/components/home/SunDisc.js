@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useJourney } from '../../hooks/useJourney';
 
 function FullSun() {
   const { colors } = useTheme();
@@ -19,24 +20,28 @@ function FullSun() {
   );
 }
 
-/** The disc inside the ring. It warms from its lower edge, and is a full sun at `progress` 1. */
-export function SunDisc({ size, progress, children }) {
+/** Slides its children up as the count rises, so that a tap changes only a transform. */
+function RisingLayer({ distance, children }) {
+  const translateY = useJourney(({ count, goal }) => distance * (1 - count / goal));
+  return <View style={[StyleSheet.absoluteFill, { transform: [{ translateY }] }]}>{children}</View>;
+}
+
+/** The disc inside the ring. It warms from its lower edge until it `isFull`. */
+export function SunDisc({ size, isFull, children }) {
   const { colors } = useTheme();
   const discStyle = { width: size, height: size, borderRadius: size / 2 };
-  // The warmth is one fixed gradient that slides up, so a tap changes only a transform.
-  const warmthStyle = { transform: [{ translateY: size * 0.8 * (1 - progress) }] };
 
   return (
     <View style={[styles.disc, discStyle, { backgroundColor: colors.card }]}>
-      {progress >= 1 ? (
+      {isFull ? (
         <FullSun />
       ) : (
-        <View style={[StyleSheet.absoluteFill, warmthStyle]}>
+        <RisingLayer distance={size * 0.8}>
           <LinearGradient
             colors={[colors.card, colors.sunWarmth]}
             style={StyleSheet.absoluteFill}
           />
-        </View>
+        </RisingLayer>
       )}
       {children}
     </View>

@@ -1,6 +1,8 @@
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '../../hooks/useFormat';
 import { useJourney } from '../../hooks/useJourney';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
@@ -13,11 +15,22 @@ const claimTouch = () => true;
  */
 export function TapSurface({ onTap, countsOnRelease, style, children }) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   const count = useJourney((journey) => journey.count);
   const goal = useJourney((journey) => journey.goal);
+  // This component renders on each tap, which is too often to translate.
+  const goalText = useMemo(() => t('home.ofGoal', { goal }), [t, goal]);
+  const hint = useMemo(() => t('home.counterHint'), [t]);
+  // The release event fires only for the last finger, so touches are collected as they start.
+  const pendingTouchCount = useRef(0);
 
-  function countTouches({ nativeEvent }) {
-    nativeEvent.changedTouches.forEach(() => onTap());
+  function countPendingTouches() {
+    for (; pendingTouchCount.current > 0; pendingTouchCount.current -= 1) onTap();
+  }
+
+  function collectTouches({ nativeEvent }) {
+    pendingTouchCount.current += nativeEvent.changedTouches.length;
+    if (!countsOnRelease) countPendingTouches();
   }
 
   return (
@@ -25,14 +38,15 @@ export function TapSurface({ onTap, countsOnRelease, style, children }) {
       accessible
       role="button"
       testID="counter"
-      aria-label={t('home.counterLabel', { total: count, goal })}
-      accessibilityHint={t('home.counterHint')}
+      aria-label={`${formatNumber(count)} ${goalText}`}
+      accessibilityHint={hint}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onTap()}
       onAccessibilityTap={() => onTap()}
       onStartShouldSetResponder={claimTouch}
-      onResponderStart={countsOnRelease ? undefined : countTouches}
-      onResponderRelease={countsOnRelease ? countTouches : undefined}
+      onResponderStart={collectTouches}
+      onResponderRelease={countPendingTouches}
+      onResponderTerminate={() => (pendingTouchCount.current = 0)}
       style={[styles.surface, style]}
     >
       {children}
