@@ -20,6 +20,6 @@ export function ErrorText({ message }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
 });

@@ -53,7 +53,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, isRefre
         {header}
         {isScrollable ? (
           <ScrollView
-            contentContainerStyle={screenContentStyle}
+            contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
@@ -77,6 +77,3 @@ const styles = StyleSheet.create({
   // Cancels the content's padding, so that the footer has the same height in both positions.
   inlineFooter: { margin: -spacing.md, marginTop: 'auto' },
 });
-
-/** The content container style for a list that replaces the screen's own ScrollView. */
-export const screenContentStyle = styles.content;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, sizes, spacing } from '../../styles';
 import { Icon, Touchable } from '../common';
 import { AddCountSheet } from './AddCountSheet';
@@ -11,6 +12,7 @@ import { AddCountSheet } from './AddCountSheet';
 export function AddCountButton() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The form outlives the sheet, so that closing it keeps what was typed.
   const form = useForm({ defaultValues: { amount: '' } });
@@ -23,7 +25,9 @@ export function AddCountButton() {
   return (
     <>
       <Touchable aria-label={t('addCount.title')} onPress={openSheet} style={styles.button}>
-        <View style={[styles.chip, { backgroundColor: colors.card }]}>
+        <View
+          style={[styles.chip, isLargeText && styles.tallChip, { backgroundColor: colors.card }]}
+        >
           <Icon name="add" color="accent" size={22} />
         </View>
       </Touchable>
@@ -42,4 +46,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xxs,
   },
   chip: { paddingHorizontal: 7, paddingVertical: 4, borderRadius: radii.control },
+  tallChip: { paddingVertical: spacing.xs },
 });

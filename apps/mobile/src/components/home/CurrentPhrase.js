@@ -21,7 +21,12 @@ export function CurrentPhrase() {
   return (
     <View style={{ marginTop: spacing.xxs }}>
       <PhraseText phrase={phrase} fontSize={(isShort ? 40 : 26) * (isCompact ? 0.78 : 1)} />
-      <Text variant="label" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={isShort ? 1.4 : 1.2}
+      >
         {t(captionKey, { transliteration, meaning: t(`phrases.${phrase.id}.meaning`) })}
       </Text>
     </View>
