@@ -32,5 +32,10 @@ linters:
     nolintlint:
       require-explanation: true
       require-specific: true
+  exclusions:
+    rules:
+      # The test helpers start processes whose arguments all come from the test.
+      - path: ^dev/(bench|redistest|testbed)/
+        text: G204
 formatters:
   enable: [gofmt]

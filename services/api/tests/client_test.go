@@ -118,7 +118,8 @@ func (c *client) send(method, path string, body any) response {
 			Status:                 received.StatusCode,
 			Header:                 received.Header,
 		}
-		assert.NoError(t, openapi3filter.ValidateResponse(t.Context(), input.SetBodyBytes(content)), "%s %s", method, path)
+		assert.NoError(t, openapi3filter.ValidateResponse(t.Context(), input.SetBodyBytes(content)),
+			"%s %s", method, path)
 	}
 	return response{t, received.StatusCode, content}
 }

@@ -24,7 +24,8 @@ func assertEveryPrivateOperationIsUnauthenticated(t *testing.T, c *client) {
 			continue
 		}
 		for method := range item.Operations() {
-			assert.Equal(t, "unauthenticated", c.send(method, fillParameters.Replace(path), `{"batches": []}`).getOutcome(), "%s %s", method, path)
+			assert.Equal(t, "unauthenticated",
+				c.send(method, fillParameters.Replace(path), `{"batches": []}`).getOutcome(), "%s %s", method, path)
 		}
 	}
 }
@@ -82,7 +83,8 @@ func TestValidationErrorNamesFieldAndValue(t *testing.T) {
 
 func TestOversizedJSONIsRejected(t *testing.T) {
 	user := startServer(t).createUser("Amina")
-	user.patch("/account", object{"displayName": strings.Repeat("a", 256<<10)}).requireError(http.StatusRequestEntityTooLarge, "too_large")
+	user.patch("/account", object{"displayName": strings.Repeat("a", 256<<10)}).
+		requireError(http.StatusRequestEntityTooLarge, "too_large")
 }
 
 func TestMalformedPathParameterIsRejected(t *testing.T) {

@@ -24,8 +24,9 @@ func (s *testServer) dumpRowsWithout(user *client) (rows []string) {
 		if table == "rate_limits" {
 			continue
 		}
-		tableRows, err := database.QueryRows[string](s.db.ORM,
-			`SELECT content FROM `+table+` stored, CAST(stored AS text) content WHERE strpos(content, ?) = 0 ORDER BY content`, user.ID.String())
+		tableRows, err := database.QueryRows[string](s.db.ORM, `
+			SELECT content FROM `+table+` stored, CAST(stored AS text) content
+			WHERE strpos(content, ?) = 0 ORDER BY content`, user.ID.String())
 		require.NoError(s.t, err)
 		rows = append(rows, tableRows...)
 	}
@@ -53,7 +54,8 @@ func TestOperationsRefuseOtherUsersIDs(t *testing.T) {
 	for _, operation := range listOperations() {
 		for _, id := range foreignIDs {
 			// After a group's id comes a real member's.
-			path := strings.NewReplacer("members/{userId}", "members/"+friend.ID.String(), "{id}", id, "{userId}", id).Replace(operation.path)
+			path := strings.NewReplacer("members/{userId}", "members/"+friend.ID.String(), "{id}", id, "{userId}", id).
+				Replace(operation.path)
 			var body any = createPNG(t)
 			if operation.schema != nil {
 				body = buildExample("", operation.schema, object{

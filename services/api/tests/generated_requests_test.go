@@ -20,7 +20,8 @@ import (
 var invalidValues = []string{
 	`null`, `true`, `0`, `-1`, `1.5`, `2147483648`, `9223372036854775808`, `1e400`, `[]`, `[null]`, `{}`,
 	`""`, `" "`, `"\u0000"`, `"a\u0000b@example.com"`, `"\ud800"`, "\"\xff\"", `"a\r\nb"`, `"\u202e"`, `"'?@id%_\\"`,
-	`"a,b@example.com"`, `"\"a b\"@example.com"`, `"0000-00-00"`, `"0000-01-01"`, `"9999-12-31"`, `"` + uuid.Nil.String() + `"`,
+	`"a,b@example.com"`, `"\"a b\"@example.com"`, `"0000-00-00"`, `"0000-01-01"`,
+	`"9999-12-31"`, `"` + uuid.Nil.String() + `"`,
 	`"` + strings.Repeat("é", 5000) + `"`, strings.Repeat("[", 11_000) + strings.Repeat("]", 11_000),
 }
 
@@ -116,19 +117,22 @@ func TestGeneratedInvalidRequestsCauseNoServerError(t *testing.T) {
 		var example any
 		if operation.schema != nil {
 			example = buildExample("", operation.schema, object{
-				"email": owner.Email, "code": "123456", "refreshToken": owner.RefreshToken, "token": "token", "receipt": "receipt",
-				"displayName": "Amina", "name": "Family", "comment": "Comment", "timeZone": "Africa/Cairo", "time": "05:00",
+				"email": owner.Email, "code": "123456", "refreshToken": owner.RefreshToken,
+				"token": "token", "receipt": "receipt", "displayName": "Amina", "name": "Family",
+				"comment": "Comment", "timeZone": "Africa/Cairo", "time": "05:00",
 				"id": uuid.NewString(), "ids": uuid.NewString(), "date": server.getDate(0).String(),
 				"userId": friend.ID.String(), "toUserId": friend.ID.String(),
 				"friendCode": friend.FriendCode, "inviteCode": owner.getGroup(groupPath).InviteCode,
 			})
-			require.NoError(t, operation.schema.VisitJSON(example), "%s needs an example for each required property", operation.OperationID)
+			require.NoError(t, operation.schema.VisitJSON(example),
+				"%s needs an example for each required property", operation.OperationID)
 		}
 		assertNoServerError := func(path string, body any) {
 			// A limit that has been reached would hide the handler behind it.
 			require.NoError(t, server.db.ORM.Exec("DELETE FROM rate_limits").Error)
 			received := owner.send(operation.method, fillPath(path), body)
-			assert.Less(t, received.status, http.StatusInternalServerError, "%s %.80s with %.200q: %s", operation.method, path, body, received.body)
+			assert.Less(t, received.status, http.StatusInternalServerError,
+				"%s %.80s with %.200q: %s", operation.method, path, body, received.body)
 		}
 
 		for _, parameter := range []string{"{id}", "{userId}"} {

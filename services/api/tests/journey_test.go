@@ -24,10 +24,12 @@ func listStatuses(days []contract.JourneyDay) (statuses []rules.Status) {
 func TestOnboardingStartsDayOneInTheUsersZone(t *testing.T) {
 	user := startServer(t).signIn(testEmail)
 
-	journey := decode[contract.Journey](user.post("/journey", object{"displayName": "Amina", "timeZone": "Pacific/Auckland"}))
+	journey := decode[contract.Journey](user.post("/journey",
+		object{"displayName": "Amina", "timeZone": "Pacific/Auckland"}))
 
 	assert.Equal(t, "2026-06-11", journey.StartDate.String())
-	assert.Equal(t, []contract.JourneyDay{{Date: journey.StartDate, Goal: 25, Status: rules.Pending, FreezeLimit: 1}}, journey.Days)
+	assert.Equal(t, []contract.JourneyDay{{Date: journey.StartDate, Goal: 25, Status: rules.Pending, FreezeLimit: 1}},
+		journey.Days)
 }
 
 func TestRepeatedOnboardingChangesNothing(t *testing.T) {
@@ -42,8 +44,10 @@ func TestRepeatedOnboardingChangesNothing(t *testing.T) {
 
 func TestOnboardingRejectsInvalidFields(t *testing.T) {
 	user := startServer(t).signIn(testEmail)
-	user.post("/journey", object{"displayName": " ", "timeZone": "UTC"}).requireError(http.StatusBadRequest, "invalid_name")
-	user.post("/journey", object{"displayName": "Amina", "timeZone": "Local"}).requireError(http.StatusBadRequest, "invalid_time_zone")
+	user.post("/journey", object{"displayName": " ", "timeZone": "UTC"}).
+		requireError(http.StatusBadRequest, "invalid_name")
+	user.post("/journey", object{"displayName": "Amina", "timeZone": "Local"}).
+		requireError(http.StatusBadRequest, "invalid_time_zone")
 }
 
 func TestGoalFollowsTheClockInBothDirections(t *testing.T) {
@@ -167,7 +171,8 @@ func TestIncrementalSyncMatchesFullReplayWhileTheClockMovesBothWays(t *testing.T
 		daysByDate map[rules.Date]contract.JourneyDay
 	}
 	replicas := []*replica{
-		{phone, 0, map[rules.Date]contract.JourneyDay{}}, {server.signIn(phone.Email), 0, map[rules.Date]contract.JourneyDay{}},
+		{phone, 0, map[rules.Date]contract.JourneyDay{}},
+		{server.signIn(phone.Email), 0, map[rules.Date]contract.JourneyDay{}},
 	}
 	random := rand.New(rand.NewPCG(1, 2)) //nolint:gosec // A fixed seed makes the sequence reproducible.
 	startDate, countsByDate, dayOffset := server.getDate(0), map[rules.Date]int{}, 0

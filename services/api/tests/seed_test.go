@@ -20,7 +20,8 @@ func TestSeededLoginsMatchTheirDescriptions(t *testing.T) {
 
 	day23 := server.signIn("day23@example.com")
 	journey, circle := day23.getJourney(), day23.getCircle()
-	assert.Equal(t, []int{23, 21, 64, 100}, []int{journey.CurrentDay, journey.CurrentStreak, getLastDay(journey).Count, getLastDay(journey).Goal})
+	assert.Equal(t, []int{23, 21, 64, 100},
+		[]int{journey.CurrentDay, journey.CurrentStreak, getLastDay(journey).Count, getLastDay(journey).Goal})
 	assert.Equal(t, rules.Frozen, journey.Days[18].Status)
 	assert.Equal(t, []int{5, 1}, []int{len(circle.Friends), len(circle.IncomingRequests)})
 

@@ -147,7 +147,8 @@ func TestSinceRevisionReturnsDatesThatEnded(t *testing.T) {
 	revision := user.getJourney().Revision
 	server.advanceClock(2 * oneDay)
 
-	assert.Equal(t, []rules.Date{server.getDate(-2), server.getDate(-1), server.getDate(0)}, listDates(user.syncSince(revision)))
+	assert.Equal(t, []rules.Date{server.getDate(-2), server.getDate(-1), server.getDate(0)},
+		listDates(user.syncSince(revision)))
 }
 
 func TestUnknownRevisionReturnsEveryDate(t *testing.T) {
@@ -166,7 +167,8 @@ func TestUsualUploadRunsTwoStatementsAfterTenYears(t *testing.T) {
 		require.NoError(t, err)
 
 		statementCount := server.countStatements(func(ctx context.Context) error {
-			upload := contract.TapUpload{Batches: []contract.TapBatch{newBatch(server.getDate(0), 1)}, SinceRevision: &revision}
+			upload := contract.TapUpload{Batches: []contract.TapBatch{newBatch(server.getDate(0),
+				1)}, SinceRevision: &revision}
 			_, err := server.Journeys.UploadTaps(ctx, session, upload)
 			return err
 		})

@@ -94,7 +94,8 @@ func (s *Server) listPushes(c fiber.Ctx) error {
 
 func (s *Server) setClock(_ context.Context, state clockState) (clockState, error) {
 	if year := state.Now.Year(); year < 2000 || year > 2200 {
-		return state, apperr.New(apperr.InvalidRequest, "now %s is outside the years 2000 to 2200", state.Now.Format(time.RFC3339))
+		return state, apperr.New(apperr.InvalidRequest, "now %s is outside the years 2000 to 2200",
+			state.Now.Format(time.RFC3339))
 	}
 	s.Clock.Set(state.Now)
 	return state, nil

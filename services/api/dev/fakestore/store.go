@@ -51,7 +51,8 @@ type receiptClaims struct {
 func (s *Store) IssueReceipt(order Order, now time.Time) (Receipt, error) {
 	months, isPlan := monthsByPlanID[order.PlanID]
 	if !isPlan || order.StoreAccount == "" {
-		return Receipt{}, apperr.New(apperr.InvalidRequest, "storeAccount %q must be set and planId %q must be monthly or yearly", order.StoreAccount, order.PlanID)
+		return Receipt{}, apperr.New(apperr.InvalidRequest,
+			"storeAccount %q must be set and planId %q must be monthly or yearly", order.StoreAccount, order.PlanID)
 	}
 	_, hasPurchased := s.knownAccounts.LoadOrStore(order.StoreAccount, true)
 	purchase := billing.Purchase{
@@ -74,7 +75,8 @@ func (s *Store) IssueReceipt(order Order, now time.Time) (Receipt, error) {
 // VerifyReceipt implements billing.Verifier.
 func (s *Store) VerifyReceipt(_ context.Context, receipt string) (billing.Purchase, error) {
 	var claims receiptClaims
-	_, err := jwt.ParseWithClaims(receipt, &claims, func(*jwt.Token) (any, error) { return signingKey, nil }, jwt.WithStrictDecoding())
+	_, err := jwt.ParseWithClaims(receipt, &claims, func(*jwt.Token) (any, error) { return signingKey, nil },
+		jwt.WithStrictDecoding())
 	if err != nil {
 		return billing.Purchase{}, fmt.Errorf("%w: %w", billing.ErrInvalidReceipt, err)
 	}

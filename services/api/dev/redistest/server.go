@@ -38,7 +38,7 @@ func Start(t testing.TB) *Server {
 func (s *Server) Restart() {
 	s.t.Helper()
 	s.Stop()
-	process := exec.Command("redis-server", //nolint:gosec // No argument comes from outside the test.
+	process := exec.Command("redis-server",
 		"--bind", s.address.IP.String(), "--port", strconv.Itoa(s.address.Port), "--save", "", "--dir", s.t.TempDir())
 	require.NoError(s.t, process.Start(), "redis-server must be on PATH")
 	s.process = process

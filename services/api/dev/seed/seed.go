@@ -127,7 +127,8 @@ func (s *seeder) seedDay80(ctx context.Context, friends []User) {
 	s.createFriendships(ctx, owner, friends[:3])
 	s.runStep(func() error {
 		receipt, err := s.store.IssueReceipt(fakestore.Order{
-			StoreAccount: owner.ID.String(), PlanID: "yearly", PurchasedAt: new(s.Billing.Now().AddDate(0, 0, -60)), InTrial: new(false),
+			StoreAccount: owner.ID.String(), PlanID: "yearly",
+			PurchasedAt: new(s.Billing.Now().AddDate(0, 0, -60)), InTrial: new(false),
 		}, s.Billing.Now())
 		if err == nil {
 			_, err = s.Billing.SubmitReceipt(ctx, owner.ID, contract.ReceiptSubmission{Receipt: receipt.Receipt})

@@ -75,7 +75,8 @@ func createHistory(ctx context.Context, services httpapi.Services, session auth.
 	firstNoon := time.Date(year, month, day-max(len(spec.Counts)-1, 0), 12, 0, 0, 0, zone.Location)
 	pastJourneys := *services.Journeys
 	pastJourneys.Now = func() time.Time { return firstNoon }
-	journey, err := pastJourneys.CreateJourney(ctx, session, contract.Onboarding{DisplayName: spec.DisplayName, TimeZone: zone.String()})
+	journey, err := pastJourneys.CreateJourney(ctx, session,
+		contract.Onboarding{DisplayName: spec.DisplayName, TimeZone: zone.String()})
 	if err != nil {
 		return err
 	}

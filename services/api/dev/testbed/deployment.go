@@ -49,7 +49,8 @@ func Deploy(t testing.TB, postgres *Postgres) *Deployment {
 	}
 	deployment.Dev, err = devserver.New(t.Context(), devserver.Config{
 		Database: db, RedisURL: deployment.Redis.URL, RedisNamespace: "dev", PublicURL: deployment.DevAPI.URL,
-		TokenSecret: deployment.tokenSecret, Clock: devserver.NewClock(time.Now), Logger: slog.New(slog.NewTextHandler(t.Output(), nil)),
+		TokenSecret: deployment.tokenSecret, Clock: devserver.NewClock(time.Now),
+		Logger: slog.New(slog.NewTextHandler(t.Output(), nil)),
 	})
 	require.NoError(t, err)
 	serveResult := make(chan error)

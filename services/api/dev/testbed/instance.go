@@ -23,7 +23,7 @@ type Binary string
 // BuildRelease compiles cmd/api into outputDirectory.
 func BuildRelease(ctx context.Context, outputDirectory string) (Binary, error) {
 	path := filepath.Join(outputDirectory, "api")
-	command := exec.CommandContext(ctx, "go", "build", "-buildvcs=false", "-o", path, "sahar/api/cmd/api") //nolint:gosec // No argument comes from outside the test.
+	command := exec.CommandContext(ctx, "go", "build", "-buildvcs=false", "-o", path, "sahar/api/cmd/api")
 	if output, err := command.CombinedOutput(); err != nil {
 		return "", fmt.Errorf("build cmd/api: %w: %s", err, output)
 	}
@@ -32,7 +32,7 @@ func BuildRelease(ctx context.Context, outputDirectory string) (Binary, error) {
 
 // NewCommand returns the subcommand with environment as its only variables.
 func (b Binary) NewCommand(subcommand string, environment ...string) *exec.Cmd {
-	command := exec.Command(string(b), subcommand) //nolint:gosec // No argument comes from outside the test.
+	command := exec.Command(string(b), subcommand)
 	command.Env = environment
 	return command
 }

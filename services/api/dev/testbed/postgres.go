@@ -57,7 +57,8 @@ func StartPostgres(t testing.TB, settings ...string) *Postgres {
 		postgres.credential = &syscall.Credential{Uid: nobodyID, Gid: nobodyID}
 		require.NoError(t, os.Chown(dataDirectory, nobodyID, nobodyID))
 	}
-	output, err := postgres.newServerCommand("initdb", "--username=sahar", "--auth=trust", "--encoding=UTF8", "--no-sync").CombinedOutput()
+	initdb := postgres.newServerCommand("initdb", "--username=sahar", "--auth=trust", "--encoding=UTF8", "--no-sync")
+	output, err := initdb.CombinedOutput()
 	require.NoError(t, err, "initdb: %s", output)
 	postgres.Start()
 	return postgres
@@ -85,7 +86,7 @@ func (p *Postgres) RunClient(program string, arguments ...string) string {
 }
 
 func (p *Postgres) newCommand(program string, arguments ...string) *exec.Cmd {
-	command := exec.Command(filepath.Join(p.binaryDirectory, program), arguments...) //nolint:gosec // No argument comes from outside the test.
+	command := exec.Command(filepath.Join(p.binaryDirectory, program), arguments...)
 	// On macOS the server refuses to start without a valid locale.
 	command.Env = append(os.Environ(), "LC_ALL=C")
 	return command

@@ -41,7 +41,7 @@ type Config struct {
 	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
 	SupportEmail   string   `env:"SUPPORT_EMAIL,notEmpty"`
 	RedisURL       string   `env:"REDIS_URL,notEmpty"`
-	RedisNamespace string   `env:"REDIS_NAMESPACE" envDefault:"sahar"`
+	RedisNamespace string   `env:"REDIS_NAMESPACE"        envDefault:"sahar"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 }
 
@@ -70,7 +70,12 @@ type App struct {
 // New assembles the server. Redis may be unreachable.
 func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
 	if err := redisclient.CheckConnection(ctx, config.RedisURL); err != nil {
-		adapters.Logger.WarnContext(ctx, "pushes, jobs and events between instances are off until Redis answers", "error", err)
+		adapters.Logger.WarnContext(
+			ctx,
+			"pushes, jobs and events between instances are off until Redis answers",
+			"error",
+			err,
+		)
 	}
 	queue, err := jobs.NewQueue(config.RedisURL, config.RedisNamespace, adapters.Logger)
 	if err != nil {
@@ -112,7 +117,12 @@ func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
 func createServices(config Config, adapters Adapters, dependencies platform.Dependencies) httpapi.Services {
 	authService := auth.NewService(dependencies, config.TokenSecret)
 	nudges := &nudge.Service{Dependencies: dependencies, Pusher: adapters.Pusher}
-	groups := &group.Service{Dependencies: dependencies, Nudges: nudges, PhotoStore: adapters.Photos, PhotoProcessor: photo.NewProcessor()}
+	groups := &group.Service{
+		Dependencies:   dependencies,
+		Nudges:         nudges,
+		PhotoStore:     adapters.Photos,
+		PhotoProcessor: photo.NewProcessor(),
+	}
 	return httpapi.Services{
 		Auth:     authService,
 		Journeys: &journey.Service{Dependencies: dependencies, Auth: authService},

@@ -37,7 +37,8 @@ func ExplainConnectError(config *pgx.ConnConfig, err error) error {
 		return fmt.Errorf(`PostgreSQL refused the login (%s): run "createuser --createdb %s" as its administrator or set DATABASE_URL`,
 			serverError.Message, config.User)
 	default:
-		return fmt.Errorf("PostgreSQL refused the connection (%s): check the server or set DATABASE_URL", serverError.Message)
+		return fmt.Errorf("PostgreSQL refused the connection (%s): check the server or set DATABASE_URL",
+			serverError.Message)
 	}
 }
 

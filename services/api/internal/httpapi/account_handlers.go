@@ -7,12 +7,18 @@ func (h handlers) GetAccount(ctx context.Context, _ GetAccountRequestObject) (Ge
 	return GetAccount200JSONResponse(account), err
 }
 
-func (h handlers) UpdateAccount(ctx context.Context, request UpdateAccountRequestObject) (UpdateAccountResponseObject, error) {
+func (h handlers) UpdateAccount(
+	ctx context.Context,
+	request UpdateAccountRequestObject,
+) (UpdateAccountResponseObject, error) {
 	account, err := h.Accounts.UpdateAccount(ctx, getSession(ctx), *request.Body)
 	return UpdateAccount200JSONResponse(account), err
 }
 
-func (h handlers) DeleteAccount(ctx context.Context, _ DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+func (h handlers) DeleteAccount(
+	ctx context.Context,
+	_ DeleteAccountRequestObject,
+) (DeleteAccountResponseObject, error) {
 	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getUserID(ctx))
 }
 
@@ -21,11 +27,23 @@ func (h handlers) GetReminders(ctx context.Context, _ GetRemindersRequestObject)
 	return GetReminders200JSONResponse(settings), err
 }
 
-func (h handlers) ReplaceReminders(ctx context.Context, request ReplaceRemindersRequestObject) (ReplaceRemindersResponseObject, error) {
-	return ReplaceReminders200JSONResponse(*request.Body), h.Accounts.ReplaceReminders(ctx, getSession(ctx), *request.Body)
+func (h handlers) ReplaceReminders(
+	ctx context.Context,
+	request ReplaceRemindersRequestObject,
+) (ReplaceRemindersResponseObject, error) {
+	return ReplaceReminders200JSONResponse(
+			*request.Body,
+		), h.Accounts.ReplaceReminders(
+			ctx,
+			getSession(ctx),
+			*request.Body,
+		)
 }
 
-func (h handlers) SubmitReceipt(ctx context.Context, request SubmitReceiptRequestObject) (SubmitReceiptResponseObject, error) {
+func (h handlers) SubmitReceipt(
+	ctx context.Context,
+	request SubmitReceiptRequestObject,
+) (SubmitReceiptResponseObject, error) {
 	entitlement, err := h.Billing.SubmitReceipt(ctx, getUserID(ctx), *request.Body)
 	return SubmitReceipt200JSONResponse(entitlement), err
 }

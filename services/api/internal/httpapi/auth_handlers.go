@@ -2,7 +2,10 @@ package httpapi
 
 import "context"
 
-func (h handlers) RequestCode(ctx context.Context, request RequestCodeRequestObject) (RequestCodeResponseObject, error) {
+func (h handlers) RequestCode(
+	ctx context.Context,
+	request RequestCodeRequestObject,
+) (RequestCodeResponseObject, error) {
 	return RequestCode204Response{}, h.Auth.RequestCode(ctx, *request.Body, getCaller(ctx).clientIP)
 }
 
@@ -11,7 +14,10 @@ func (h handlers) VerifyCode(ctx context.Context, request VerifyCodeRequestObjec
 	return VerifyCode200JSONResponse(signIn), err
 }
 
-func (h handlers) RefreshTokens(ctx context.Context, request RefreshTokensRequestObject) (RefreshTokensResponseObject, error) {
+func (h handlers) RefreshTokens(
+	ctx context.Context,
+	request RefreshTokensRequestObject,
+) (RefreshTokensResponseObject, error) {
 	tokens, err := h.Auth.RefreshTokens(ctx, request.Body.RefreshToken)
 	return RefreshTokens200JSONResponse(tokens), err
 }
@@ -20,6 +26,9 @@ func (h handlers) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutR
 	return SignOut204Response{}, h.Auth.SignOut(ctx, getSession(ctx))
 }
 
-func (h handlers) SetPushToken(ctx context.Context, request SetPushTokenRequestObject) (SetPushTokenResponseObject, error) {
+func (h handlers) SetPushToken(
+	ctx context.Context,
+	request SetPushTokenRequestObject,
+) (SetPushTokenResponseObject, error) {
 	return SetPushToken204Response{}, h.Auth.SetPushToken(ctx, getSession(ctx), *request.Body)
 }

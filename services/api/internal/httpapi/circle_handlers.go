@@ -7,24 +7,39 @@ func (h handlers) GetCircle(ctx context.Context, _ GetCircleRequestObject) (GetC
 	return GetCircle200JSONResponse(circle), err
 }
 
-func (h handlers) RequestFriend(ctx context.Context, request RequestFriendRequestObject) (RequestFriendResponseObject, error) {
+func (h handlers) RequestFriend(
+	ctx context.Context,
+	request RequestFriendRequestObject,
+) (RequestFriendResponseObject, error) {
 	result, err := h.Circles.RequestFriend(ctx, getUserID(ctx), request.Body.FriendCode)
 	return RequestFriend200JSONResponse(result), err
 }
 
-func (h handlers) AcceptFriendRequest(ctx context.Context, request AcceptFriendRequestRequestObject) (AcceptFriendRequestResponseObject, error) {
+func (h handlers) AcceptFriendRequest(
+	ctx context.Context,
+	request AcceptFriendRequestRequestObject,
+) (AcceptFriendRequestResponseObject, error) {
 	return AcceptFriendRequest204Response{}, h.Circles.AcceptRequest(ctx, getUserID(ctx), request.ID)
 }
 
-func (h handlers) DeclineFriendRequest(ctx context.Context, request DeclineFriendRequestRequestObject) (DeclineFriendRequestResponseObject, error) {
+func (h handlers) DeclineFriendRequest(
+	ctx context.Context,
+	request DeclineFriendRequestRequestObject,
+) (DeclineFriendRequestResponseObject, error) {
 	return DeclineFriendRequest204Response{}, h.Circles.DeclineRequest(ctx, getUserID(ctx), request.ID)
 }
 
-func (h handlers) CancelFriendRequest(ctx context.Context, request CancelFriendRequestRequestObject) (CancelFriendRequestResponseObject, error) {
+func (h handlers) CancelFriendRequest(
+	ctx context.Context,
+	request CancelFriendRequestRequestObject,
+) (CancelFriendRequestResponseObject, error) {
 	return CancelFriendRequest204Response{}, h.Circles.CancelRequest(ctx, getUserID(ctx), request.ID)
 }
 
-func (h handlers) RemoveFriend(ctx context.Context, request RemoveFriendRequestObject) (RemoveFriendResponseObject, error) {
+func (h handlers) RemoveFriend(
+	ctx context.Context,
+	request RemoveFriendRequestObject,
+) (RemoveFriendResponseObject, error) {
 	return RemoveFriend204Response{}, h.Circles.RemoveFriend(ctx, getUserID(ctx), request.UserID)
 }
 
@@ -37,7 +52,10 @@ func (h handlers) BlockUser(ctx context.Context, request BlockUserRequestObject)
 	return BlockUser204Response{}, h.Circles.BlockUser(ctx, getUserID(ctx), request.UserID)
 }
 
-func (h handlers) UnblockUser(ctx context.Context, request UnblockUserRequestObject) (UnblockUserResponseObject, error) {
+func (h handlers) UnblockUser(
+	ctx context.Context,
+	request UnblockUserRequestObject,
+) (UnblockUserResponseObject, error) {
 	return UnblockUser204Response{}, h.Circles.UnblockUser(ctx, getUserID(ctx), request.UserID)
 }
 
@@ -49,11 +67,17 @@ func (h handlers) SendNudge(ctx context.Context, request SendNudgeRequestObject)
 	return SendNudge204Response{}, h.Nudges.NudgeFriend(ctx, getUserID(ctx), request.Body.ToUserID)
 }
 
-func (h handlers) ListUnseenNudges(ctx context.Context, _ ListUnseenNudgesRequestObject) (ListUnseenNudgesResponseObject, error) {
+func (h handlers) ListUnseenNudges(
+	ctx context.Context,
+	_ ListUnseenNudgesRequestObject,
+) (ListUnseenNudgesResponseObject, error) {
 	nudges, err := h.Nudges.ListUnseen(ctx, getUserID(ctx))
 	return ListUnseenNudges200JSONResponse(nudges), err
 }
 
-func (h handlers) MarkNudgesSeen(ctx context.Context, request MarkNudgesSeenRequestObject) (MarkNudgesSeenResponseObject, error) {
+func (h handlers) MarkNudgesSeen(
+	ctx context.Context,
+	request MarkNudgesSeenRequestObject,
+) (MarkNudgesSeenResponseObject, error) {
 	return MarkNudgesSeen204Response{}, h.Nudges.MarkSeen(ctx, getUserID(ctx), request.Body.Ids)
 }

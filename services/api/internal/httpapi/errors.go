@@ -63,7 +63,8 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		response := responsesByCode[failure.Code]
 		if response.status >= http.StatusInternalServerError {
 			logger.ErrorContext(c.Context(), "request failed", "requestId", requestid.FromContext(c),
-				"method", c.Method(), "route", c.Route().Path, "code", string(failure.Code), "error", cmp.Or(failure.Cause, err))
+				"method", c.Method(), "route", c.Route().Path, "code", string(failure.Code),
+				"error", cmp.Or(failure.Cause, err))
 		}
 		body := contract.Error{Code: string(failure.Code), Message: response.message, Detail: failure.Detail}
 		if failure.Field != "" {

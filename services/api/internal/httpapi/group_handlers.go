@@ -11,12 +11,18 @@ func (h handlers) ListGroups(ctx context.Context, _ ListGroupsRequestObject) (Li
 	return ListGroups200JSONResponse(groups), err
 }
 
-func (h handlers) CreateGroup(ctx context.Context, request CreateGroupRequestObject) (CreateGroupResponseObject, error) {
+func (h handlers) CreateGroup(
+	ctx context.Context,
+	request CreateGroupRequestObject,
+) (CreateGroupResponseObject, error) {
 	group, err := h.Groups.CreateGroup(ctx, getUserID(ctx), request.Body.Name)
 	return CreateGroup200JSONResponse(group), err
 }
 
-func (h handlers) PreviewGroup(ctx context.Context, request PreviewGroupRequestObject) (PreviewGroupResponseObject, error) {
+func (h handlers) PreviewGroup(
+	ctx context.Context,
+	request PreviewGroupRequestObject,
+) (PreviewGroupResponseObject, error) {
 	preview, err := h.Groups.PreviewGroup(ctx, getUserID(ctx), request.Body.InviteCode)
 	return PreviewGroup200JSONResponse(preview), err
 }
@@ -31,12 +37,18 @@ func (h handlers) GetGroup(ctx context.Context, request GetGroupRequestObject) (
 	return GetGroup200JSONResponse(group), err
 }
 
-func (h handlers) RenameGroup(ctx context.Context, request RenameGroupRequestObject) (RenameGroupResponseObject, error) {
+func (h handlers) RenameGroup(
+	ctx context.Context,
+	request RenameGroupRequestObject,
+) (RenameGroupResponseObject, error) {
 	group, err := h.Groups.RenameGroup(ctx, getUserID(ctx), request.ID, request.Body.Name)
 	return RenameGroup200JSONResponse(group), err
 }
 
-func (h handlers) DeleteGroup(ctx context.Context, request DeleteGroupRequestObject) (DeleteGroupResponseObject, error) {
+func (h handlers) DeleteGroup(
+	ctx context.Context,
+	request DeleteGroupRequestObject,
+) (DeleteGroupResponseObject, error) {
 	return DeleteGroup204Response{}, h.Groups.DeleteGroup(ctx, getUserID(ctx), request.ID)
 }
 
@@ -44,16 +56,25 @@ func (h handlers) LeaveGroup(ctx context.Context, request LeaveGroupRequestObjec
 	return LeaveGroup204Response{}, h.Groups.LeaveGroup(ctx, getUserID(ctx), request.ID)
 }
 
-func (h handlers) RemoveGroupMember(ctx context.Context, request RemoveGroupMemberRequestObject) (RemoveGroupMemberResponseObject, error) {
+func (h handlers) RemoveGroupMember(
+	ctx context.Context,
+	request RemoveGroupMemberRequestObject,
+) (RemoveGroupMemberResponseObject, error) {
 	return RemoveGroupMember204Response{}, h.Groups.RemoveMember(ctx, getUserID(ctx), request.ID, request.UserID)
 }
 
-func (h handlers) RotateInviteCode(ctx context.Context, request RotateInviteCodeRequestObject) (RotateInviteCodeResponseObject, error) {
+func (h handlers) RotateInviteCode(
+	ctx context.Context,
+	request RotateInviteCodeRequestObject,
+) (RotateInviteCodeResponseObject, error) {
 	group, err := h.Groups.RotateInviteCode(ctx, getUserID(ctx), request.ID)
 	return RotateInviteCode200JSONResponse(group), err
 }
 
-func (h handlers) TransferGroup(ctx context.Context, request TransferGroupRequestObject) (TransferGroupResponseObject, error) {
+func (h handlers) TransferGroup(
+	ctx context.Context,
+	request TransferGroupRequestObject,
+) (TransferGroupResponseObject, error) {
 	return TransferGroup204Response{}, h.Groups.TransferGroup(ctx, getUserID(ctx), request.ID, request.Body.UserID)
 }
 
@@ -66,7 +87,10 @@ func (h handlers) NudgeGroup(ctx context.Context, request NudgeGroupRequestObjec
 	return NudgeGroup200JSONResponse(result), err
 }
 
-func (h handlers) SetGroupPhoto(ctx context.Context, request SetGroupPhotoRequestObject) (SetGroupPhotoResponseObject, error) {
+func (h handlers) SetGroupPhoto(
+	ctx context.Context,
+	request SetGroupPhotoRequestObject,
+) (SetGroupPhotoResponseObject, error) {
 	upload, err := io.ReadAll(request.Body)
 	if err != nil {
 		return nil, err
@@ -75,11 +99,17 @@ func (h handlers) SetGroupPhoto(ctx context.Context, request SetGroupPhotoReques
 	return SetGroupPhoto200JSONResponse{PhotoVersion: version}, err
 }
 
-func (h handlers) GetGroupPhoto(ctx context.Context, request GetGroupPhotoRequestObject) (GetGroupPhotoResponseObject, error) {
+func (h handlers) GetGroupPhoto(
+	ctx context.Context,
+	request GetGroupPhotoRequestObject,
+) (GetGroupPhotoResponseObject, error) {
 	jpeg, err := h.Groups.GetPhoto(ctx, getUserID(ctx), request.ID)
 	return GetGroupPhoto200ImageJpegResponse{Body: bytes.NewReader(jpeg)}, err
 }
 
-func (h handlers) DeleteGroupPhoto(ctx context.Context, request DeleteGroupPhotoRequestObject) (DeleteGroupPhotoResponseObject, error) {
+func (h handlers) DeleteGroupPhoto(
+	ctx context.Context,
+	request DeleteGroupPhotoRequestObject,
+) (DeleteGroupPhotoResponseObject, error) {
 	return DeleteGroupPhoto204Response{}, h.Groups.DeletePhoto(ctx, getUserID(ctx), request.ID)
 }

@@ -111,7 +111,8 @@ func (g guard) validateBody(c fiber.Ctx) error {
 		return apperr.New(apperr.TooLarge, "body has %d bytes; the maximum is %d", len(body), maxJSONBytes)
 	}
 	if !c.Is("json") {
-		return apperr.New(apperr.InvalidRequest, "Content-Type is %.64q; expected application/json", c.Get(fiber.HeaderContentType))
+		return apperr.New(apperr.InvalidRequest, "Content-Type is %.64q; expected application/json",
+			c.Get(fiber.HeaderContentType))
 	}
 	var value any
 	if err := json.Unmarshal(body, &value); err != nil {

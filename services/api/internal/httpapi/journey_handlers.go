@@ -2,7 +2,10 @@ package httpapi
 
 import "context"
 
-func (h handlers) CreateJourney(ctx context.Context, request CreateJourneyRequestObject) (CreateJourneyResponseObject, error) {
+func (h handlers) CreateJourney(
+	ctx context.Context,
+	request CreateJourneyRequestObject,
+) (CreateJourneyResponseObject, error) {
 	journey, err := h.Journeys.CreateJourney(ctx, getSession(ctx), *request.Body)
 	return CreateJourney200JSONResponse(journey), err
 }

@@ -71,7 +71,8 @@ func NewRouter(logger *slog.Logger, metrics *monitor.Metrics, trustedProxies []s
 	router.Use(requestid.New(), metrics.RecordRequest, recoverer.New(recoverer.Config{
 		EnableStackTrace: true,
 		StackTraceHandler: func(c fiber.Ctx, value any) {
-			logger.Error("handler panicked", "requestId", requestid.FromContext(c), "value", fmt.Sprint(value), "stack", string(debug.Stack()))
+			logger.Error("handler panicked", "requestId", requestid.FromContext(c),
+				"value", fmt.Sprint(value), "stack", string(debug.Stack()))
 		},
 	}))
 	return router

@@ -121,7 +121,8 @@ func TestQueueStartsWithoutRedisAndRecovers(t *testing.T) {
 
 	redis.Restart()
 
-	require.Eventually(t, func() bool { return numberTask.Enqueue(t.Context(), queue, 2) == nil }, testTimeout, 50*time.Millisecond)
+	require.Eventually(t, func() bool { return numberTask.Enqueue(t.Context(), queue, 2) == nil },
+		testTimeout, 50*time.Millisecond)
 	assert.Equal(t, 2, receivePayload(t, payloads))
 }
 
@@ -145,7 +146,8 @@ func TestInstancesEnqueueOnePeriodicTaskPerInterval(t *testing.T) {
 
 	for _, offset := range []time.Duration{0, 59 * time.Minute, time.Hour} {
 		for _, queue := range queues {
-			require.NoError(t, queue.enqueuePeriodic(t.Context(), periodicTask{name: "cleanup", interval: time.Hour}, start.Add(offset)))
+			require.NoError(t, queue.enqueuePeriodic(t.Context(),
+				periodicTask{name: "cleanup", interval: time.Hour}, start.Add(offset)))
 		}
 	}
 

@@ -55,7 +55,12 @@ func (p Progress) DescribeForFriends() contract.FriendProgress {
 
 func (p *userProfile) describeProgress(line *timeline) Progress {
 	today := line.getToday()
-	progress := Progress{UserID: p.UserID, DisplayName: p.DisplayName, Today: today.Date, IsCompleted: today.Status == rules.Completed}
+	progress := Progress{
+		UserID:      p.UserID,
+		DisplayName: p.DisplayName,
+		Today:       today.Date,
+		IsCompleted: today.Status == rules.Completed,
+	}
 	if p.Sharing == contract.SharingProgress {
 		progress.sharesNumbers = true
 		progress.count, progress.goal, progress.currentStreak = today.Count, today.Goal, line.totals.CurrentStreak
@@ -92,7 +97,12 @@ func GetCalendar(db *gorm.DB, userID uuid.UUID) (rules.Calendar, error) {
 }
 
 // publishProgress notifies each audience only if a field that it sees has changed.
-func (s *Service) publishProgress(ctx context.Context, session auth.Session, state *uploadState, previous, current Progress) {
+func (s *Service) publishProgress(
+	ctx context.Context,
+	session auth.Session,
+	state *uploadState,
+	previous, current Progress,
+) {
 	s.Hub.PublishToOtherSessions(platform.NewJourneyChanged(state.Revision), session)
 	if current != previous {
 		s.Hub.Publish(realtime.Event{Type: "friend.progress", Data: current.DescribeForFriends()}, state.FriendIDs...)
@@ -106,7 +116,11 @@ func (s *Service) publishProgress(ctx context.Context, session auth.Session, sta
 		s.Logger.WarnContext(ctx, "group.progress was not published", "error", err)
 	}
 	for _, audience := range audiences {
-		data := map[string]any{"groupId": audience.GroupID, "userId": current.UserID, "isCompleted": current.IsCompleted}
+		data := map[string]any{
+			"groupId":     audience.GroupID,
+			"userId":      current.UserID,
+			"isCompleted": current.IsCompleted,
+		}
 		s.Hub.Publish(realtime.Event{Type: "group.progress", Data: data}, audience.MemberIDs...)
 	}
 }

@@ -121,7 +121,10 @@ func (r *journeyRecord) replayTimeline(line *timeline, now time.Time) {
 
 // describeJourney returns the API's view of the replayed timeline, with the given days.
 func (r *journeyRecord) describeJourney(line *timeline, days []contract.JourneyDay, now time.Time) contract.Journey {
-	calendar := contract.Calendar{TimeZone: r.Calendar.GetZone(now).String(), ExemptDates: r.Calendar.ListExemptDates(now)}
+	calendar := contract.Calendar{
+		TimeZone:    r.Calendar.GetZone(now).String(),
+		ExemptDates: r.Calendar.ListExemptDates(now),
+	}
 	effective, pending := r.Calendar.SplitChanges(now)
 	if len(effective) > 0 {
 		calendar.MinimumDate = &effective[len(effective)-1].MinimumDate

@@ -21,7 +21,11 @@ type Service struct {
 }
 
 // CreateJourney completes onboarding with today as day 1. A repeat changes nothing.
-func (s *Service) CreateJourney(ctx context.Context, session auth.Session, request contract.Onboarding) (contract.Journey, error) {
+func (s *Service) CreateJourney(
+	ctx context.Context,
+	session auth.Session,
+	request contract.Onboarding,
+) (contract.Journey, error) {
 	displayName, err := input.ParseDisplayName(request.DisplayName)
 	if err != nil {
 		return contract.Journey{}, err

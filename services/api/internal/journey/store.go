@@ -41,7 +41,13 @@ const saveStatement = `
 
 // saveTimeline stores the replayed timeline and batchIDs as the next revision. storedDays is the
 // timeline as it was loaded. It writes the days that differ from it, and all from OpenDate on.
-func (r *journeyRecord) saveTimeline(db *gorm.DB, line *timeline, storedDays []dayRecord, batchIDs []uuid.UUID, now time.Time) error {
+func (r *journeyRecord) saveTimeline(
+	db *gorm.DB,
+	line *timeline,
+	storedDays []dayRecord,
+	batchIDs []uuid.UUID,
+	now time.Time,
+) error {
 	today, nextRevision := line.getToday(), r.Revision+1
 	var changedDays []dayRecord
 	for index, day := range line.days {
@@ -117,7 +123,11 @@ func ReplacePremiumPeriods(tx *gorm.DB, userID uuid.UUID, periods []rules.Period
 		return 0, nil
 	}
 	record.PremiumPeriods = periods
-	err = tx.Exec(`UPDATE journeys SET premium_periods = ? WHERE user_id = ?`, database.JSON{Data: periods}, userID).Error
+	err = tx.Exec(
+		`UPDATE journeys SET premium_periods = ? WHERE user_id = ?`,
+		database.JSON{Data: periods},
+		userID,
+	).Error
 	if err != nil {
 		return 0, err
 	}

@@ -41,7 +41,11 @@ const uploadStateQuery = `
 
 // UploadTaps adds each new batch once and rolls the journey over to today. It checks the session
 // itself, so that the usual upload is one read and one write.
-func (s *Service) UploadTaps(ctx context.Context, session auth.Session, upload contract.TapUpload) (contract.TapUploadResult, error) {
+func (s *Service) UploadTaps(
+	ctx context.Context,
+	session auth.Session,
+	upload contract.TapUpload,
+) (contract.TapUploadResult, error) {
 	for {
 		// A conflict means that another request has committed, so the loop makes progress.
 		result, err := s.attemptUpload(ctx, session, upload)
@@ -51,7 +55,11 @@ func (s *Service) UploadTaps(ctx context.Context, session auth.Session, upload c
 	}
 }
 
-func (s *Service) attemptUpload(ctx context.Context, session auth.Session, upload contract.TapUpload) (result contract.TapUploadResult, err error) {
+func (s *Service) attemptUpload(
+	ctx context.Context,
+	session auth.Session,
+	upload contract.TapUpload,
+) (result contract.TapUploadResult, err error) {
 	db := s.DB.WithContext(ctx)
 	state, err := s.loadUploadState(ctx, session, upload.Batches)
 	if err != nil {
@@ -84,7 +92,11 @@ func (s *Service) attemptUpload(ctx context.Context, session auth.Session, uploa
 	return contract.TapUploadResult{Results: results, Journey: state.describeJourney(line, days, now)}, err
 }
 
-func (s *Service) loadUploadState(ctx context.Context, session auth.Session, batches []contract.TapBatch) (uploadState, error) {
+func (s *Service) loadUploadState(
+	ctx context.Context,
+	session auth.Session,
+	batches []contract.TapBatch,
+) (uploadState, error) {
 	batchIDs := make([]uuid.UUID, len(batches))
 	for index, batch := range batches {
 		batchIDs[index] = batch.ID
@@ -107,7 +119,10 @@ func (r *journeyRecord) clampDate(date rules.Date) rules.Date {
 }
 
 // applyBatches adds the new batches to the timeline's counts, in request order.
-func (u *uploadState) applyBatches(line *timeline, batches []contract.TapBatch) ([]contract.TapBatchResult, []uuid.UUID) {
+func (u *uploadState) applyBatches(
+	line *timeline,
+	batches []contract.TapBatch,
+) ([]contract.TapBatchResult, []uuid.UUID) {
 	results, appliedIDs := make([]contract.TapBatchResult, len(batches)), []uuid.UUID{}
 	for index, batch := range batches {
 		results[index].ID = batch.ID
@@ -128,7 +143,11 @@ func (u *uploadState) applyBatches(line *timeline, batches []contract.TapBatch) 
 
 // selectResponseDays returns today, the upload's dates and the days written after SinceRevision.
 // r.HistoryRevision is still the loaded one, which covers every day before the timeline.
-func (r *journeyRecord) selectResponseDays(db *gorm.DB, line *timeline, upload contract.TapUpload) ([]contract.JourneyDay, error) {
+func (r *journeyRecord) selectResponseDays(
+	db *gorm.DB,
+	line *timeline,
+	upload contract.TapUpload,
+) ([]contract.JourneyDay, error) {
 	sinceRevision := r.Revision
 	if upload.SinceRevision != nil {
 		sinceRevision = *upload.SinceRevision

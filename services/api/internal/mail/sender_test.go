@@ -38,7 +38,8 @@ func TestSendPreservesArabicText(t *testing.T) {
 func TestLineBreakInSubjectStaysInSubject(t *testing.T) {
 	catcher, sender := startCatcher(t, nil)
 
-	require.NoError(t, sender.Send(t.Context(), mail.Message{To: recipient, Subject: "Report\r\nBcc: other@example.com", Body: "Body"}))
+	require.NoError(t, sender.Send(t.Context(),
+		mail.Message{To: recipient, Subject: "Report\r\nBcc: other@example.com", Body: "Body"}))
 
 	assert.Equal(t, "Report Bcc: other@example.com", catcher.ListMessages(recipient)[0].Subject)
 }

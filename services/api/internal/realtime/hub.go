@@ -173,7 +173,8 @@ func (h *Hub) removeSocket(s *socket) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	userID := s.session.UserID
-	h.socketsByUserID[userID] = slices.DeleteFunc(h.socketsByUserID[userID], func(other *socket) bool { return other == s })
+	h.socketsByUserID[userID] = slices.DeleteFunc(h.socketsByUserID[userID],
+		func(other *socket) bool { return other == s })
 	if len(h.socketsByUserID[userID]) == 0 {
 		delete(h.socketsByUserID, userID)
 	}

@@ -70,7 +70,8 @@ func TestReplayVectors(t *testing.T) {
 				day.Goal, day.IsToday = rules.ComputeGoal(index+1), index == len(vector.Days)-1
 				statuses = append(statuses, totals.ApplyDay(day))
 			}
-			assert.Equal(t, vector.Expected, replayResult{statuses, totals.CurrentStreak, totals.BestStreak, totals.FreezesHeld})
+			assert.Equal(t, vector.Expected,
+				replayResult{statuses, totals.CurrentStreak, totals.BestStreak, totals.FreezesHeld})
 		})
 	}
 }
@@ -83,7 +84,8 @@ func TestCalendarVectors(t *testing.T) {
 				calendar = calendar.RequestZone(change.TimeZone, change.RequestedAt)
 			}
 			today := calendar.GetToday(vector.Now)
-			assert.Equal(t, vector.Expected, calendarResult{today, calendar.GetDayEnd(today), calendar.ListExemptDates(vector.Now)})
+			assert.Equal(t, vector.Expected,
+				calendarResult{today, calendar.GetDayEnd(today), calendar.ListExemptDates(vector.Now)})
 		})
 	}
 }

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"sahar/api/dev/testbed"
 	"sahar/api/internal/contract"
@@ -28,7 +29,8 @@ func restoreAndMigrateDump(t *testing.T) *testbed.Postgres {
 func signInToDump(t *testing.T, email string) (testbed.Client, *testbed.Postgres) {
 	deployment := testbed.Deploy(t, restoreAndMigrateDump(t))
 	deployment.Dev.Clock.Set(dumpTime)
-	signIn := testbed.Decode[contract.SignIn](deployment.DevAPI.Call(http.MethodPost, "/dev/sessions", object{"email": email}))
+	signIn, err := deployment.Dev.Auth.CreateSession(t.Context(), email)
+	require.NoError(t, err)
 	return deployment.DevAPI.WithToken(signIn.AccessToken), deployment.Postgres
 }
 
@@ -58,15 +60,18 @@ func TestMigratedDumpRecognizesAResentBatch(t *testing.T) {
 	user, postgres := signInToDump(t, "day23@example.com")
 	batchID := runSQL(postgres, "SELECT tap_batches.id FROM tap_batches JOIN users ON users.id = user_id WHERE email = 'day23@example.com' LIMIT 1")
 
-	upload := user.Call(http.MethodPost, "/taps/batch", object{"batches": []object{{"id": batchID, "date": "2027-01-11", "delta": 1}}})
+	upload := user.Call(http.MethodPost, "/taps/batch",
+		object{"batches": []object{{"id": batchID, "date": "2027-01-11", "delta": 1}}})
 
-	assert.Equal(t, contract.TapBatchResultStatusDuplicate, testbed.Decode[contract.TapUploadResult](upload).Results[0].Status)
+	assert.Equal(t, contract.TapBatchResultStatusDuplicate,
+		testbed.Decode[contract.TapUploadResult](upload).Results[0].Status)
 }
 
 func TestMigratedDumpKeepsFriendsGroupsAndPremium(t *testing.T) {
 	user, _ := signInToDump(t, "day80@example.com")
 
 	assert.Len(t, testbed.Decode[contract.Circle](user.Call(http.MethodGet, "/circle", nil)).Friends, 3)
-	assert.Equal(t, 18, testbed.Decode[contract.GroupList](user.Call(http.MethodGet, "/groups", nil)).Groups[1].CompletedCount)
+	assert.Equal(t, 18,
+		testbed.Decode[contract.GroupList](user.Call(http.MethodGet, "/groups", nil)).Groups[1].CompletedCount)
 	assert.True(t, testbed.Decode[contract.Account](user.Call(http.MethodGet, "/account", nil)).IsPremium)
 }

@@ -81,7 +81,8 @@ func (l *tapLoad) uploadBatch(client testbed.Client, date rules.Date) int {
 }
 
 func (l *tapLoad) getJourney(userIndex int) contract.Journey {
-	return testbed.Decode[contract.Journey](l.api.WithToken(l.users[userIndex].AccessToken).Call(http.MethodGet, "/journey", nil))
+	client := l.api.WithToken(l.users[userIndex].AccessToken)
+	return testbed.Decode[contract.Journey](client.Call(http.MethodGet, "/journey", nil))
 }
 
 func (l *tapLoad) waitForUploads() {
@@ -100,7 +101,8 @@ func (l *tapLoad) assertExactCounts() {
 	l.stop()
 	l.devices.Wait()
 	for userIndex := range l.users {
-		assert.EqualValues(l.t, l.acknowledgedTaps[userIndex].Load(), l.getJourney(userIndex).Days[0].Count, "user %d", userIndex)
+		assert.EqualValues(l.t, l.acknowledgedTaps[userIndex].Load(),
+			l.getJourney(userIndex).Days[0].Count, "user %d", userIndex)
 	}
 }
 

@@ -55,14 +55,17 @@ func deploy(t *testing.T) *testbed.Deployment {
 // the system clock, and no date may end during a test.
 func createUser(t *testing.T, deployment *testbed.Deployment) seed.User {
 	timeZone := fmt.Sprintf("Etc/GMT%+d", time.Now().UTC().Hour()-12)
-	user, err := seed.CreateUser(t.Context(), deployment.Dev.Services, seed.UserSpec{DisplayName: "User", TimeZone: timeZone})
+	user, err := seed.CreateUser(t.Context(), deployment.Dev.Services,
+		seed.UserSpec{DisplayName: "User", TimeZone: timeZone})
 	require.NoError(t, err)
 	return user
 }
 
 func createFriend(t *testing.T, deployment *testbed.Deployment, user seed.User) seed.User {
 	friend := createUser(t, deployment)
-	deployment.DevAPI.WithToken(user.AccessToken).Call(http.MethodPost, "/friends/request", object{"friendCode": friend.FriendCode})
-	deployment.DevAPI.WithToken(friend.AccessToken).Call(http.MethodPost, "/friends/request", object{"friendCode": user.FriendCode})
+	deployment.DevAPI.WithToken(user.AccessToken).
+		Call(http.MethodPost, "/friends/request", object{"friendCode": friend.FriendCode})
+	deployment.DevAPI.WithToken(friend.AccessToken).
+		Call(http.MethodPost, "/friends/request", object{"friendCode": user.FriendCode})
 	return friend
 }

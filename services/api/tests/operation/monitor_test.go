@@ -50,5 +50,6 @@ func TestInstanceIsLiveButNotReadyWithoutPostgres(t *testing.T) {
 func TestInstanceBecomesReadyWithoutRedis(t *testing.T) {
 	deployment := deploy(t)
 	deployment.Redis.Stop()
-	assert.Equal(t, http.StatusOK, deployment.StartInstance(releaseBinary).API.Send(http.MethodGet, "/healthz", nil).Status)
+	assert.Equal(t, http.StatusOK,
+		deployment.StartInstance(releaseBinary).API.Send(http.MethodGet, "/healthz", nil).Status)
 }

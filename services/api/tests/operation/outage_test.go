@@ -97,7 +97,8 @@ func startInstanceWithGateway(t *testing.T, deployment *testbed.Deployment) (*te
 	gateway := &pushGateway{}
 	server := httptest.NewServer(gateway)
 	t.Cleanup(server.Close)
-	return deployment.StartInstance(releaseBinary, "PUSH_GATEWAY_URL="+server.URL, "PUSH_IOS_TOPIC=com.example.sahar"), gateway
+	return deployment.StartInstance(releaseBinary, "PUSH_GATEWAY_URL="+server.URL,
+		"PUSH_IOS_TOPIC=com.example.sahar"), gateway
 }
 
 func nudgeNewFriend(t *testing.T, deployment *testbed.Deployment, api testbed.Client) {
@@ -159,11 +160,14 @@ func TestSignInMailResumesAfterSMTPOutage(t *testing.T) {
 func TestGroupPhotoSurvivesBucketOutage(t *testing.T) {
 	deployment := deploy(t)
 	instance, user := deployment.StartInstance(releaseBinary), createUser(t, deployment)
-	receipt, err := deployment.Dev.Store.IssueReceipt(fakestore.Order{StoreAccount: "owner", PlanID: "yearly"}, deployment.Dev.Clock.Now())
+	receipt, err := deployment.Dev.Store.IssueReceipt(fakestore.Order{StoreAccount: "owner", PlanID: "yearly"},
+		deployment.Dev.Clock.Now())
 	require.NoError(t, err)
-	deployment.DevAPI.WithToken(user.AccessToken).Call(http.MethodPost, "/billing/receipts", object{"receipt": receipt.Receipt})
+	deployment.DevAPI.WithToken(user.AccessToken).
+		Call(http.MethodPost, "/billing/receipts", object{"receipt": receipt.Receipt})
 	owner := instance.API.WithToken(user.AccessToken)
-	photoPath := "/groups/" + testbed.Decode[contract.Group](owner.Call(http.MethodPost, "/groups", object{"name": "Family"})).ID.String() + "/photo"
+	group := testbed.Decode[contract.Group](owner.Call(http.MethodPost, "/groups", object{"name": "Family"}))
+	photoPath := "/groups/" + group.ID.String() + "/photo"
 	owner.Call(http.MethodPut, photoPath, encodePNG(t, 16))
 	storedPhoto := owner.Call(http.MethodGet, photoPath, nil).Body
 	load := startLoad(t, deployment, instance.API)

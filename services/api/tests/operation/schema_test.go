@@ -22,7 +22,8 @@ func runMigrate(t *testing.T, databaseURL string) {
 }
 
 func runSQL(postgres *testbed.Postgres, statement string) string {
-	return strings.TrimSpace(postgres.RunClient("psql", "--no-psqlrc", "--tuples-only", "--command", statement, postgres.URL))
+	return strings.TrimSpace(postgres.RunClient("psql", "--no-psqlrc", "--tuples-only",
+		"--command", statement, postgres.URL))
 }
 
 func TestConcurrentMigrateCommandsApplyEachMigrationOnce(t *testing.T) {
@@ -36,12 +37,14 @@ func TestConcurrentMigrateCommandsApplyEachMigrationOnce(t *testing.T) {
 	}
 	commands.Wait()
 
-	assert.Equal(t, strconv.Itoa(len(files)), runSQL(postgres, "SELECT count(*) FROM goose_db_version WHERE version_id > 0"))
+	assert.Equal(t, strconv.Itoa(len(files)),
+		runSQL(postgres, "SELECT count(*) FROM goose_db_version WHERE version_id > 0"))
 }
 
 func TestServeRefusesOutdatedSchema(t *testing.T) {
 	deployment := deploy(t)
-	runSQL(deployment.Postgres, "DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)")
+	runSQL(deployment.Postgres,
+		"DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)")
 
 	output, err := releaseBinary.NewCommand("serve", deployment.ListEnvironment()...).CombinedOutput()
 
