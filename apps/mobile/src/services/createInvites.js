@@ -13,6 +13,7 @@ export function createInvites(services) {
 
   async function receiveUrl(url) {
     const invite = parseInviteLink(url);
+    await record.load();
     if (invite) await record.update({ invite });
   }
 

@@ -69,6 +69,7 @@ describe('the pending invite', () => {
   test('returns when its link opens the running app', async () => {
     const invites = await launchApp(await createStorageWithAnsweredInvite(), FRIEND_URL);
     invites.receiveUrl(FRIEND_URL);
+    await advanceTime();
     expect(invites.getState().invite).toEqual(FRIEND_INVITE);
   });
 
