@@ -9,11 +9,20 @@ import { authReducer, INITIAL_AUTH_STATE } from './authReducer';
 import { createRevoker } from './createRevoker';
 import { createSessionStorage } from './sessionStorage';
 
+/**
+ * @typedef {object} Session
+ * @property {string} userId
+ * @property {string} [accessToken]
+ * @property {string} [refreshToken]
+ * @property {Promise<string>} [refresh] The refresh in flight.
+ * @property {boolean} [isDeletionRequested]
+ */
+
 /** Owns the session: its state, its stored tokens, and the API client that sends them. */
 export function createAuth(services) {
   const store = createStore(INITIAL_AUTH_STATE);
   const sessionStorage = createSessionStorage(services);
-  /** @type {{userId: string, accessToken?: string, refreshToken?: string, refresh?: Promise<string>} | null} */
+  /** @type {Session | null} */
   let session = null;
   let lastOperation = Promise.resolve();
 
@@ -76,7 +85,10 @@ export function createAuth(services) {
       target.refreshToken ??= await readRefreshToken(target.userId);
       target.accessToken = await requestAccessToken(client, target.refreshToken);
     } catch (error) {
-      if (isUnauthenticated(error) && session === target) await signOut();
+      if (isUnauthenticated(error) && session === target) {
+        // After a deletion whose response was lost or is late, this 401 is the confirmation.
+        await endSession({ keepQueue: !target.isDeletionRequested });
+      }
       throw error;
     } finally {
       target.refresh = undefined;
@@ -162,6 +174,7 @@ export function createAuth(services) {
       await startSession(await verifySignInCode(client, { email, code }));
     },
     async deleteAccount() {
+      if (session) session.isDeletionRequested = true;
       await requestAccountDeletion(client);
       await endSession({ keepQueue: false });
     },

@@ -1,6 +1,6 @@
 import { NetworkError } from '../../../src/api/errors';
 import { advanceTime, installFakeTimers } from '../../support/fakeClock';
-import { respondWithApiError } from '../../support/fakeTransport';
+import { dropResponse, respondWithApiError } from '../../support/fakeTransport';
 import { launchDevice, MINUTE_MS, setUpDevice } from '../../support/setUpDevice';
 
 installFakeTimers('2027-06-10T12:00:00Z');
@@ -138,6 +138,31 @@ describe('account deletion', () => {
     await advanceTime();
 
     expect([...listKeys(device.storage), ...listKeys(device.secureStorage)]).toEqual([]);
+  });
+
+  test('erases every key of the user after a lost response', async () => {
+    const { device } = await setUpDevice();
+    device.tap(3);
+    device.transport.inject('/account', dropResponse);
+    await expect(device.auth.deleteAccount()).rejects.toBeInstanceOf(NetworkError);
+
+    await device.journey.sync();
+    await advanceTime();
+
+    expect([...listKeys(device.storage), ...listKeys(device.secureStorage)]).toEqual([]);
+  });
+
+  test('a sign-out after a failed deletion keeps the unsent taps', async () => {
+    const { server, user, device } = await setUpDevice();
+    device.setOnline(false);
+    device.tap(3);
+    await expect(device.auth.deleteAccount()).rejects.toBeInstanceOf(NetworkError);
+    await device.signOut();
+
+    device.setOnline(true);
+    await device.signIn(server.createSession(user));
+
+    expect(user.journey.getCount()).toBe(3);
   });
 
   test("signs out the user's other devices", async () => {
