@@ -27,7 +27,7 @@ import { DAYS_PER_FREEZE, replayDay, replayDays } from './replay';
  */
 
 export const RECENT_DAY_COUNT = 14;
-export const MAX_DAY_COUNT = 1_000_000;
+const MAX_DAY_COUNT = 1_000_000;
 
 export const clampCount = (count) => Math.min(Math.max(count, 0), MAX_DAY_COUNT);
 

@@ -45,8 +45,10 @@ export function createRetryLoop(task) {
     runNow,
     /** Schedules a run, unless one is scheduled already. */
     runAfter,
-    resetBackoff() {
+    /** Resets the backoff, then acts as `runNow`. */
+    restart() {
       failureCount = 0;
+      return runNow();
     },
     /** Stops timed runs until `resume`. */
     pause() {

@@ -66,8 +66,7 @@ export function createSubscription({ services, client, storage, journey, userId 
   async function refresh() {
     await record.load();
     await enqueueNewReceipt();
-    submitLoop.resetBackoff();
-    await submitLoop.runNow();
+    await submitLoop.restart();
   }
 
   function subscribeToExpiry(listener) {

@@ -12,6 +12,7 @@ import { createServices } from '../../src/services/createServices';
 import { advanceTime, createFakeClock } from './fakeClock';
 import { createFakeNativeLock } from './fakeNativeLock';
 import { createFakeServer } from './fakeServer';
+import { createFakeConditions } from './fakeSignal';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeTransport, settleResponse } from './fakeTransport';
 import { createFakeWebSockets } from './fakeWebSocket';
@@ -25,17 +26,15 @@ const DEFAULT_RESPONSES = {
   'put /push-token': () => undefined,
 };
 
-const subscribeToNothing = () => () => {};
-
 /** Advances the fake timers inside `act`, so that pending promises and renders finish. */
 export const settleApp = (durationMs = 0) => act(() => advanceTime(durationMs));
 
 function createTestAdapters(httpAdapter) {
   const adapters = {
     ...createPreviewAdapters(),
+    ...createFakeConditions(),
     apiUrl: 'https://api.example.com',
     appLock: createFakeNativeLock(),
-    appState: { isActive: () => true, subscribe: subscribeToNothing },
     billing: unavailableBilling,
     clock: createFakeClock(),
     crashReports: { recordError: jest.fn() },
@@ -44,7 +43,6 @@ function createTestAdapters(httpAdapter) {
     device: { getTimeZone: () => 'UTC', getLanguages: () => ['en'], uses24HourClock: () => false },
     httpAdapter,
     layoutDirection: { apply: jest.fn() },
-    network: { isOnline: () => true, subscribe: subscribeToNothing },
     push: createFakePush({ storage: createFakeStorage(), createUuid: randomUUID }),
     secureStorage: createFakeStorage(),
     storage: createFakeStorage(),

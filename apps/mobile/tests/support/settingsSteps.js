@@ -1,12 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openTab } from './pressControl';
-import { settleApp } from './renderApp';
+import { openTab, pressElement } from './pressControl';
 
 /** Presses the last match, which is a sheet's button when a row behind it has the same name. */
 export async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await settleApp();
+  await pressElement(screen.getAllByRole('button', { name }).at(-1));
 }
 
 export async function openSettingsRow(name) {

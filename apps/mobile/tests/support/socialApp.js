@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { createFakeWebSockets } from './fakeWebSocket';
 import { renderApp, settleApp } from './renderApp';
+
+export { pressLabel, pressText } from './pressControl';
 
 const FRIEND = {
   id: 'bilal',
@@ -41,21 +43,9 @@ const DEFAULT_RESPONSES = {
     nudgesMuted: false,
   },
   'get /circle': { friends: [FRIEND], incomingRequests: [], outgoingRequests: [] },
-  'get /nudges/unseen': { nudges: [] },
   'get /groups': { groups: [{ ...GROUP, memberCount: 2, completedCount: 1 }] },
   'get /groups/family': GROUP,
 };
-
-/** Presses the element whose accessibility label matches, and waits for the result. */
-export async function pressLabel(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await settleApp();
-}
-
-export async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await settleApp();
-}
 
 /** Renders the app for a user with one friend and one group. `emitEvent` acts as the socket. */
 export async function renderSocialApp({ responses, adapters } = {}) {

@@ -1,13 +1,14 @@
 import { revokeSession } from '../../api/auth';
 import { isUnauthenticated } from '../../api/errors';
 import { createRetryLoop } from '../createRetryLoop';
+import { joinUnsubscribes, subscribeToForeground, subscribeToReconnect } from '../events';
 
 /**
  * Creates `revokePendingSessions`, which sends the stored sign-outs, and retries them with
  * backoff, on reconnect and on foreground until the server has confirmed each one.
  */
 export function createRevoker({ services, client, sessionStorage, runExclusive }) {
-  let unsubscribes = [];
+  let unsubscribe = null;
 
   async function revokeToken(refreshToken) {
     await revokeSession(client, refreshToken).catch((error) => {
@@ -19,23 +20,19 @@ export function createRevoker({ services, client, sessionStorage, runExclusive }
     });
   }
 
-  function retryWhenTrue(isAvailable) {
-    if (!isAvailable) return;
-    loop.resetBackoff();
-    loop.runNow();
-  }
-
   const loop = createRetryLoop(async () => {
-    unsubscribes.forEach((unsubscribe) => unsubscribe());
-    unsubscribes = [];
+    unsubscribe?.();
+    unsubscribe = null;
     try {
       for (const refreshToken of await sessionStorage.readRevocations()) {
         await revokeToken(refreshToken);
       }
       return true;
     } catch {
-      const sources = [services.network, services.appState];
-      unsubscribes = sources.map((source) => source.subscribe(retryWhenTrue));
+      unsubscribe = joinUnsubscribes(
+        subscribeToReconnect(services.network, loop.restart),
+        subscribeToForeground(services.appState, loop.restart),
+      );
       return false;
     }
   });

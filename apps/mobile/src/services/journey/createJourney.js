@@ -2,6 +2,7 @@ import { isUnauthenticated, NetworkError } from '../../api/errors';
 import { MAX_BATCH_DELTA, MAX_BATCHES_PER_UPLOAD } from '../../api/journey';
 import { clampCount } from '../../domain/projection';
 import { createRetryLoop } from '../createRetryLoop';
+import { joinUnsubscribes } from '../events';
 import { StorageError } from '../records';
 import { createJourneyView } from './createJourneyView';
 import { createWriteQueue } from './createWriteQueue';
@@ -28,7 +29,7 @@ export function createJourney({ services, client, userId }) {
   let loading = null;
   let applying = null;
   let isRunning = false;
-  let unsubscribes = [];
+  let unsubscribe = null;
   let clockTimer = null;
   let uploadProblem = null;
   let isStorageFailing = false;
@@ -126,8 +127,9 @@ export function createJourney({ services, client, userId }) {
   }
 
   function handleNetworkChange(isOnline) {
-    if (isOnline) syncLoop.resetBackoff();
-    sync();
+    refreshStaleView();
+    if (isOnline) syncLoop.restart();
+    else syncLoop.runNow();
   }
 
   function assertReady() {
@@ -154,7 +156,10 @@ export function createJourney({ services, client, userId }) {
       isRunning = true;
       syncLoop.resume();
       writeQueue.resumeRetries();
-      unsubscribes = [network.subscribe(handleNetworkChange), appState.subscribe(sync)];
+      unsubscribe = joinUnsubscribes(
+        network.subscribe(handleNetworkChange),
+        appState.subscribe(sync),
+      );
       await loadOnce().catch(handleSyncError);
       scheduleClockCheck();
       sync();
@@ -163,7 +168,7 @@ export function createJourney({ services, client, userId }) {
     /** Resolves when pending writes have finished. A response that arrives later is ignored. */
     async stop() {
       isRunning = false;
-      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+      unsubscribe?.();
       clearTimeout(clockTimer);
       syncLoop.pause();
       writeQueue.pauseRetries();

@@ -1,7 +1,5 @@
-import { ApiError } from '../../api/errors';
+import { isInputRejected } from '../../api/errors';
 import { uploadBatches } from '../../api/journey';
-
-const isRejection = (error) => error instanceof ApiError && [400, 413].includes(error.status);
 
 /**
  * Uploads `batches`. After a 400 or 413 it sends them singly, to find the ones that the server
@@ -13,7 +11,7 @@ export async function sendBatches(client, { userId, batches, sinceRevision }) {
   try {
     return { ...(await upload(batches)), rejections: [] };
   } catch (error) {
-    if (!isRejection(error) || batches.length === 0) throw error;
+    if (!isInputRejected(error) || batches.length === 0) throw error;
   }
 
   // If the server also refuses an empty upload, no batch is at fault and this call throws.
@@ -24,7 +22,7 @@ export async function sendBatches(client, { userId, batches, sinceRevision }) {
       outcome.journey = journey;
       outcome.results.push(...results);
     } catch (error) {
-      if (!isRejection(error)) throw error;
+      if (!isInputRejected(error)) throw error;
       outcome.rejections.push({ batch, error });
     }
   }

@@ -50,11 +50,6 @@ export function createReminders({ services, client, userId, storage, journey }) 
     syncLoop.runNow();
   }
 
-  function handleReconnect() {
-    syncLoop.resetBackoff();
-    syncLoop.runNow();
-  }
-
   /** An edit made during the request wins over its response, and has queued its own sync. */
   async function exchangeSettings() {
     const { settings, isDirty } = record.getState();
@@ -107,7 +102,7 @@ export function createReminders({ services, client, userId, storage, journey }) 
         record.subscribe(handleRecordChange),
         journey.subscribe(handleJourneyChange),
         subscribeToForeground(appState, handleForeground),
-        subscribeToReconnect(network, handleReconnect),
+        subscribeToReconnect(network, syncLoop.restart),
       );
       await record.load();
       syncLoop.runNow();
