@@ -63,7 +63,6 @@ export const FriendRow = memo(function FriendRow({ friend, isOffline, onOpenMenu
         name={displayName}
         leading={ring}
         detail={hasFigures ? <FriendFigures friend={friend} /> : status}
-        accessible
         aria-label={[displayName, status, ...spokenFigures].join(t('social.separator'))}
         accessibilityActions={
           isOffline ? [] : [{ name: 'remove', label: t('circle.remove.action') }]

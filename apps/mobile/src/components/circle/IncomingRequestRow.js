@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,8 @@ import { Button } from '../common';
 import { ActionSheet } from '../social/ActionSheet';
 import { PersonRow } from '../social/PersonRow';
 
-export function IncomingRequestRow({ request: { id, userId, displayName: name }, isOffline }) {
+export const IncomingRequestRow = memo(function IncomingRequestRow({ request, isOffline }) {
+  const { id, userId, displayName: name } = request;
   const { t } = useTranslation();
   const accept = useAcceptFriendRequest();
   const decline = useDeclineFriendRequest();
@@ -52,7 +53,7 @@ export function IncomingRequestRow({ request: { id, userId, displayName: name },
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Narrow enough for both buttons to fit beside a short name on a 360-point screen.

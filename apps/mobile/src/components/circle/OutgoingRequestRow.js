@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelFriendRequest } from '../../hooks/useCircle';
@@ -5,7 +6,8 @@ import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { Button } from '../common';
 import { PersonRow } from '../social/PersonRow';
 
-export function OutgoingRequestRow({ request: { id, displayName: name }, isOffline }) {
+export const OutgoingRequestRow = memo(function OutgoingRequestRow({ request, isOffline }) {
+  const { id, displayName: name } = request;
   const { t } = useTranslation();
   const cancellation = useCancelFriendRequest();
   const showOutcome = useOutcomeToast();
@@ -23,4 +25,4 @@ export function OutgoingRequestRow({ request: { id, displayName: name }, isOffli
       />
     </PersonRow>
   );
-}
+});

@@ -1,35 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../context/UserContext';
-import { ListCard, Text } from '../common';
-import { Avatar } from '../social/Avatar';
-import { DoneChip } from '../social/DoneChip';
-import { PersonRow } from '../social/PersonRow';
+import { ListCard } from '../common';
 import { MemberMenu } from './MemberMenu';
-
-function MemberRow({ member, isSelf, onPress }) {
-  const { t } = useTranslation();
-  const name = isSelf ? t('groups.you') : member.displayName;
-  const role = member.role === 'owner' ? t('groups.owner') : undefined;
-
-  return (
-    <PersonRow
-      name={name}
-      leading={<Avatar name={member.displayName} />}
-      detail={role}
-      onPress={onPress}
-    >
-      {member.isCompleted ? (
-        <DoneChip />
-      ) : (
-        <Text variant="label" color="textSecondary">
-          {t('social.notYet')}
-        </Text>
-      )}
-    </PersonRow>
-  );
-}
+import { MemberRow } from './MemberRow';
 
 /** The user first, then the others in the server's order, which is by name. */
 export function MemberList({ group, isOffline }) {
@@ -46,7 +20,7 @@ export function MemberList({ group, isOffline }) {
             key={member.id}
             member={member}
             isSelf={isSelf(member)}
-            onPress={isSelf(member) || isOffline ? undefined : () => setSelectedMember(member)}
+            onSelect={isSelf(member) || isOffline ? undefined : setSelectedMember}
           />
         ))}
       </ListCard>

@@ -17,7 +17,7 @@ export function PersonRow({ name, leading, detail, hasWideActions, onPress, chil
 
   return (
     <View style={styles.row}>
-      <Person onPress={onPress} style={[styles.person, { flexBasis }]} {...props}>
+      <Person accessible onPress={onPress} style={[styles.person, { flexBasis }]} {...props}>
         {leading ?? <Avatar name={name} />}
         <View style={styles.text}>
           <Text variant="bodyStrong">{name}</Text>
