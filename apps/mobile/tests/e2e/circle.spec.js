@@ -219,7 +219,7 @@ test('a blocked friend can be unblocked in Settings', async ({ phone, server }) 
 
 for (const [role, name, expected] of [
   ['radio', 'Done or not yet', { sharing: 'doneOnly' }],
-  ['switch', 'Mute nudges', { nudgesMuted: true }],
+  ['switch', 'Mute all nudges', { nudgesMuted: true }],
 ]) {
   test(`the privacy choice "${name}" is saved to the account`, async ({ phone, server }) => {
     const user = await server.createUser();

@@ -45,12 +45,13 @@ export function LockControls({ status, isEnabled, selection }) {
           onValueChange={(isOn) => run(isOn ? enableLock : () => lock.setEnabled(false))}
         />
       </ListCard>
-      <ErrorText message={error ? getErrorMessage(error) : refusalMessage} />
+      <ErrorText message={error && getErrorMessage(error)} />
       <SelectedApps
         selection={selection}
         onPick={() => run(pickApps)}
         onRemove={(id) => run(() => lock.removeApp(id))}
       />
+      <ErrorText message={refusalMessage} />
       <Text variant="caption" color="textSecondary" isCentered>
         {t('appLock.privacy')}
       </Text>

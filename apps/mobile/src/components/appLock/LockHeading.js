@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { Sun, Text } from '../common';
 
 export function LockHeading({ icon, title, message }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
-      <Sun icon={icon} size={104} />
+      {!isLargeText && <Sun icon={icon} size={104} />}
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
@@ -18,5 +20,5 @@ export function LockHeading({ icon, title, message }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs, marginHorizontal: spacing.xs, marginBottom: spacing.xxs },
+  heading: { gap: spacing.xxs, marginHorizontal: spacing.xs, marginBottom: spacing.xs },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../styles';
 import { IconButton, ListCard, ListRow } from '../common';
 
 /** Android lists its apps and adds one at a time. iOS reveals only a count, and edits them all. */
@@ -16,11 +18,13 @@ export function SelectedApps({ selection: { count, apps }, onPick, onRemove }) {
           icon="apps-outline"
           title={label}
           trailing={
-            <IconButton
-              icon="close"
-              label={t('appLock.removeApp', { name: label })}
-              onPress={() => onRemove(id)}
-            />
+            <View style={styles.remove}>
+              <IconButton
+                icon="close"
+                label={t('appLock.removeApp', { name: label })}
+                onPress={() => onRemove(id)}
+              />
+            </View>
           }
         />
       ))}
@@ -33,3 +37,8 @@ export function SelectedApps({ selection: { count, apps }, onPick, onRemove }) {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the button's icon with the chevron of the last row, and keeps the rows equally tall.
+  remove: { marginEnd: -spacing.sm, marginVertical: -spacing.xxs },
+});

@@ -17,12 +17,18 @@ export function CurrentPlan({ summary, checkout }) {
       </Text>
     </>
   );
+  const currentPlan = (
+    <ListCard>
+      <ListRow icon="checkmark" tone="done" {...summary} />
+    </ListCard>
+  );
 
   return (
-    <PaywallFrame message={t('premium.activeMessage')} checkout={checkout} action={action}>
-      <ListCard>
-        <ListRow icon="checkmark" tone="done" {...summary} />
-      </ListCard>
-    </PaywallFrame>
+    <PaywallFrame
+      message={t('premium.activeMessage')}
+      checkout={checkout}
+      currentPlan={currentPlan}
+      action={action}
+    />
   );
 }

@@ -1,35 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCheckoutNotice } from '../../hooks/useCheckoutNotice';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { BackHeader, Banner, Button, LegalLinks, Screen } from '../common';
 import { PremiumIntro } from './PremiumIntro';
 
-/** With larger text a fixed footer would cover the plans, so it scrolls with them. */
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
-
-export function PaywallFrame({ message, checkout, action, children }) {
+/** `currentPlan` goes above the benefits, and the children below them. */
+export function PaywallFrame({ message, checkout, currentPlan, action, children }) {
   const { t } = useTranslation();
   const notice = useCheckoutNotice(checkout);
-  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+  // With large text the footer scrolls, so Restore moves next to the notice that shows its result.
+  const isRestoreInFooter = useIsLargeText();
 
-  const header = (
-    <BackHeader isModal>
-      <Button
-        isCompact
-        variant="link"
-        label={t('premium.restore')}
-        isLoading={checkout.operation === 'restore'}
-        disabled={checkout.operation === 'purchase'}
-        onPress={checkout.restore}
-      />
-    </BackHeader>
+  const restoreButton = (
+    <Button
+      isCompact
+      variant="link"
+      label={t('premium.restore')}
+      isLoading={checkout.operation === 'restore'}
+      disabled={checkout.operation === 'purchase'}
+      onPress={checkout.restore}
+    />
   );
+  const header = <BackHeader isModal>{!isRestoreInFooter && restoreButton}</BackHeader>;
   const footer = (
     <>
       {notice && <Banner {...notice} />}
       {action}
+      {isRestoreInFooter && restoreButton}
       <View style={styles.links}>
         <LegalLinks />
       </View>
@@ -37,15 +37,16 @@ export function PaywallFrame({ message, checkout, action, children }) {
   );
 
   return (
-    <Screen header={header} footer={isFooterFixed && footer}>
-      <PremiumIntro message={message} hasNotice={Boolean(notice)} />
+    <Screen header={header} footer={footer}>
+      <PremiumIntro message={message} hasNotice={Boolean(notice)}>
+        {currentPlan}
+      </PremiumIntro>
       {children}
-      {!isFooterFixed && footer}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   // The links' touch targets already include this space.
-  links: { marginTop: -spacing.md, marginBottom: -spacing.sm, paddingTop: spacing.xxs },
+  links: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

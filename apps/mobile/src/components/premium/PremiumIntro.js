@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { spacing } from '../../styles';
 import { BenefitList, Intro, Sun } from '../common';
 
 const BENEFIT_ICONS = {
@@ -10,10 +12,16 @@ const BENEFIT_ICONS = {
 };
 const MIN_TALL_SCREEN_HEIGHT = 820;
 
-/** To keep both plans in view, a short screen omits the sun, or beside a notice the benefits. */
-export function PremiumIntro({ message, hasNotice }) {
+/**
+ * To keep both plans in view, a short screen omits the sun, or beside a notice the benefits.
+ * Large text scrolls in any case, so a notice then changes nothing above it.
+ */
+export function PremiumIntro({ message, hasNotice, children }) {
   const { t } = useTranslation();
   const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const hasBenefits = isTall || isLargeText || !hasNotice;
+  const hasSun = !isLargeText && (isTall || hasNotice);
   const benefits = Object.entries(BENEFIT_ICONS).map(([name, icon]) => ({
     icon,
     title: t(`premium.benefits.${name}.title`),
@@ -21,10 +29,15 @@ export function PremiumIntro({ message, hasNotice }) {
   }));
 
   return (
-    <View>
-      {(isTall || hasNotice) && <Sun size={96} />}
+    <View style={styles.intro}>
+      {hasSun && <Sun size={96} />}
       <Intro isCentered title={t('premium.title')} message={message} />
-      {(isTall || !hasNotice) && <BenefitList benefits={benefits} />}
+      {children}
+      {hasBenefits && <BenefitList benefits={benefits} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.xxs },
+});

@@ -1,19 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../styles';
 import { Text, Touchable } from '../common';
 import { Avatar } from './Avatar';
 
-const MIN_TEXT_WIDTH = 100;
-
 /**
- * A person's name and `detail`, with the children at the end. Large text moves the children to a
- * second line, and with `hasWideActions` so does a long name. Other props go to the name's control.
+ * A person's name and `detail`, with the children at the end. With large text or `hasWideActions`,
+ * children that do not fit beside the name go below it. Other props go to the name's control.
  */
 export function PersonRow({ name, leading, detail, hasWideActions, onPress, children, ...props }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const Person = onPress ? Touchable : View;
-  const flexBasis = hasWideActions ? 'auto' : sizes.input + MIN_TEXT_WIDTH * fontScale;
+  const flexBasis = hasWideActions || isLargeText ? 'auto' : 0;
 
   return (
     <View style={styles.row}>
@@ -41,7 +40,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.xxs,
+    columnGap: spacing.xxs,
+    rowGap: spacing.xs,
     paddingVertical: 10,
   },
   person: {
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   text: { flexShrink: 1, alignItems: 'flex-start' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CircleContent } from '../../components/circle/CircleContent';
-import { Button, QueryContent, Screen, Text, TitleHeader } from '../../components/common';
+import { QueryContent, Screen, Text, TitleHeader } from '../../components/common';
 import { CodeEntrySheet } from '../../components/social/CodeEntrySheet';
+import { HeaderAction } from '../../components/social/HeaderAction';
 import { useAddFriend } from '../../hooks/useAddFriend';
 import { useCircle } from '../../hooks/useCircle';
 import { useIsQueryOffline } from '../../hooks/useIsQueryOffline';
@@ -21,8 +22,7 @@ export function CircleScreen() {
 
   const header = (
     <TitleHeader title={t('tabs.circle')}>
-      <Button
-        isCompact
+      <HeaderAction
         icon="person-add-outline"
         label={t('circle.addFriend')}
         disabled={isOffline}

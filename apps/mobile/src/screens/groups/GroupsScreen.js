@@ -11,6 +11,7 @@ import {
 } from '../../components/common';
 import { GroupCard } from '../../components/groups/GroupCard';
 import { CodeEntrySheet } from '../../components/social/CodeEntrySheet';
+import { HeaderAction } from '../../components/social/HeaderAction';
 import { useGroups, useLookUpGroup } from '../../hooks/useGroups';
 import { useIsQueryOffline } from '../../hooks/useIsQueryOffline';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
@@ -32,9 +33,9 @@ export function GroupsScreen({ navigation }) {
     navigation.navigate('Invite', { kind: 'group', code });
   }
 
+  const CreateButton = hasGroups ? HeaderAction : Button;
   const createButton = (
-    <Button
-      isCompact={hasGroups}
+    <CreateButton
       icon="add"
       label={t('groups.create')}
       disabled={isOffline}

@@ -14,6 +14,7 @@ import {
   Screen,
 } from '../../components/common';
 import { DiscardGuard } from '../../components/social/DiscardGuard';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSendReport } from '../../hooks/useModeration';
 import { getErrorMessage } from '../../locales/errorMessage';
 import { spacing } from '../../styles';
@@ -36,6 +37,7 @@ export function ReportScreen({ navigation, route }) {
   });
   const submitReport = handleSubmit((values) => report.mutate({ userId, groupId, ...values }));
   const header = <BackHeader title={t('report.title', { name })} />;
+  useAnnouncement(report.isSuccess && t('report.sentMessage'));
 
   function validateComment(comment) {
     const limits = { length: [...comment].length, maxLength: REPORT_COMMENT_MAX_LENGTH };
@@ -45,7 +47,7 @@ export function ReportScreen({ navigation, route }) {
   if (report.isSuccess) {
     const footer = <Button label={t('common.done')} onPress={navigation.goBack} />;
     return (
-      <Screen header={header} footer={footer}>
+      <Screen header={<BackHeader />} footer={footer}>
         <EmptyState icon="checkmark" title={t('report.sent')} message={t('report.sentMessage')} />
       </Screen>
     );
