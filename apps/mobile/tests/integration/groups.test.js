@@ -75,3 +75,8 @@ test('an invite link previews the group without joining it', async () => {
   expect(screen.getByText(/^24 members/)).toBeOnTheScreen();
   expect(transport.getBodies('/groups/join')).toEqual([]);
 });
+
+test('a screen reader speaks the role and the status of a member with the name', async () => {
+  await openGroup();
+  expect(screen.getByLabelText('Bilal, Owner, Not yet today')).toBeOnTheScreen();
+});

@@ -15,6 +15,7 @@ import { defineScenes } from './defineScenes';
 
 const LONGEST_NAME = 'Abdurrahman ibn Muhammad Ansar';
 const LONGEST_GROUP_NAME = 'حلقة الفجر في مسجد عمر بن الخطاب الكبير';
+const OTHER_LONGEST_GROUP_NAMES = ['Wolverhampton Central Mosque Fajr Circle', '🌙'.repeat(40)];
 
 const createCounts = (streak, count) => [...createCompletedCounts(streak), count];
 const pressButton = (phone, key) => phone.getButton(phone.t(key)).last().click();
@@ -73,7 +74,7 @@ defineScenes('Privacy', async ({ phone, server, capture }) => {
   const user = await server.createUser();
   await createFriend(server, user, { displayName: LONGEST_NAME, counts: createCounts(120, 140) });
   await createFriend(server, user, { displayName: '🌙'.repeat(30) });
-  const sender = await server.createUser({ displayName: 'عبد الرحمن بن محمد الأنصاري' });
+  const sender = await server.createUser({ displayName: 'عبد الرحمن بن إبراهيم الأنصاري' });
   await requestFriendship(server, sender, user);
   await requestFriendship(server, user, await server.createUser({ displayName: 'Zayd' }));
   await signInAtTab(phone, user, 'circle');
@@ -81,7 +82,13 @@ defineScenes('Privacy', async ({ phone, server, capture }) => {
   await capture('circle-long-names');
 
   await getRow(phone, LONGEST_NAME).click();
+  await pressButton(phone, 'block.action');
+  await capture('circle-block');
+  await pressButton(phone, 'common.cancel');
+  await getRow(phone, LONGEST_NAME).click();
   await pressButton(phone, 'report.action');
+  await pressButton(phone, 'report.submit');
+  await capture('report-error');
   await phone.getText(phone.t('report.reasons.name')).click();
   await capture('report');
   await pressButton(phone, 'report.submit');
@@ -148,11 +155,9 @@ defineScenes('Groups as an owner', async ({ phone, server, capture }) => {
   for (const [displayName, count] of Object.entries(counts)) {
     await createMember(server, group, { displayName, counts: [count] });
   }
-  await joinGroup(
-    server,
-    user,
-    await createGroup(server, await server.createUser(), LONGEST_GROUP_NAME),
-  );
+  for (const name of [LONGEST_GROUP_NAME, ...OTHER_LONGEST_GROUP_NAMES]) {
+    await joinGroup(server, user, await createGroup(server, await server.createUser(), name));
+  }
   await signInAtTab(phone, user, 'groups');
   await getRow(phone, group.name).click();
   await phone.getText('Hamza').waitFor();
@@ -178,7 +183,13 @@ defineScenes('Groups as an owner', async ({ phone, server, capture }) => {
   await capture('groups');
   await pressButton(phone, 'groups.create');
   await capture('group-create');
-  await phone.getField(phone.t('groups.nameLabel')).fill('Friday circle');
+  await phone.getField(phone.t('groups.nameLabel')).fill(OTHER_LONGEST_GROUP_NAMES[0]);
   await pressButton(phone, 'common.back');
   await capture('group-discard');
+  await pressButton(phone, 'common.cancel');
+  await pressButton(phone, 'groups.create');
+  await waitForText(phone, 'groups.status.alone');
+  await capture('group-new');
+  await pressButton(phone, 'invite.showQr');
+  await capture('group-qr');
 });

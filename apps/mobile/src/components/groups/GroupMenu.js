@@ -27,7 +27,7 @@ function useOwnerActions({ id: groupId, name, photoVersion }) {
   return [
     {
       id: 'rename',
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       title: t('groups.rename'),
       run: () => navigation.navigate('GroupName', { groupId, name }),
     },

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../styles';
 import { Text } from '../common';
 import { Avatar } from '../social/Avatar';
 import { DoneChip } from '../social/DoneChip';
@@ -25,7 +26,7 @@ export const MemberRow = memo(function MemberRow({ member, isSelf, onSelect }) {
       {member.isCompleted ? (
         <DoneChip />
       ) : (
-        <View aria-hidden>
+        <View aria-hidden style={styles.pending}>
           <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {t('social.notYet')}
           </Text>
@@ -33,4 +34,8 @@ export const MemberRow = memo(function MemberRow({ member, isSelf, onSelect }) {
       )}
     </PersonRow>
   );
+});
+
+const styles = StyleSheet.create({
+  pending: { paddingHorizontal: spacing.sm },
 });

@@ -19,9 +19,11 @@ export function Initial({ name, variant = 'bodyStrong' }) {
 export function Avatar({ name, photoUri, size = sizes.iconDisc }) {
   const { colors } = useTheme();
   const discStyle = { width: size, height: size, backgroundColor: colors.accentTint };
+  // A pale photo would otherwise merge into the card.
+  const photoBorderStyle = photoUri && { borderWidth: 1, borderColor: colors.divider };
 
   return (
-    <View aria-hidden style={[styles.disc, discStyle]}>
+    <View aria-hidden style={[styles.disc, discStyle, photoBorderStyle]}>
       {photoUri ? (
         <Image testID="photo" source={{ uri: photoUri }} style={StyleSheet.absoluteFill} />
       ) : (

@@ -12,7 +12,7 @@ export function InviteCode({ code, color, isCentered }) {
       variant="heading"
       color={color}
       isCentered={isCentered}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={1.3}
       style={styles.code}
     >
       {formatInviteCode(code)}

@@ -44,7 +44,7 @@ export function GroupsScreen({ navigation }) {
   );
   const joinButton = (
     <Button
-      variant="tint"
+      variant={hasGroups ? 'card' : 'tint'}
       icon="keypad-outline"
       label={t('groups.join')}
       disabled={isOffline}
