@@ -123,7 +123,7 @@ test('several nudges share one notice', async () => {
 
 test('an invite link asks before it sends a request', async () => {
   const { services, transport } = await renderSocialApp();
-  services.links.receiveUrl('sahar://invite/friend/P3D9WZ');
+  await act(async () => services.links.receiveUrl('sahar://invite/friend/P3D9WZ'));
   await settleApp();
   expect(screen.getByText('Add this friend?')).toBeOnTheScreen();
   expect(transport.getBodies('/friends/request')).toEqual([]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { installFakeTimers } from '../support/fakeClock';
 import { settleApp } from '../support/renderApp';
@@ -69,7 +69,7 @@ test('an invite link previews the group without joining it', async () => {
   const { services, transport } = await renderSocialApp({
     responses: { 'post /groups/preview': preview },
   });
-  services.links.receiveUrl('sahar://invite/group/B2C3D4E5');
+  await act(async () => services.links.receiveUrl('sahar://invite/group/B2C3D4E5'));
   await settleApp();
   await settleApp();
   expect(screen.getByText(/^24 members/)).toBeOnTheScreen();

@@ -107,7 +107,7 @@ describe('App Lock', () => {
 
   test('explains before it requests a permission', async () => {
     const { appLock } = await openAppLock();
-    expect(screen.getByText(/Sahar needs your permission/)).toBeOnTheScreen();
+    expect(screen.getByText(/With your permission/)).toBeOnTheScreen();
     expect(appLock.requestPermission).not.toHaveBeenCalled();
   });
 
