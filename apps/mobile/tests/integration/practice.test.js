@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeSharing } from '../../dev/preview/fakeSharing';
 import { installFakeTimers } from '../support/fakeClock';
 import { listCompletedCounts } from '../support/fakeJourney';
 import { openTab, pressControl } from '../support/pressControl';
@@ -131,14 +132,17 @@ describe('Settings', () => {
   });
 
   test('the export of ten years has a row for each day', async () => {
-    const sharing = { shareFile: jest.fn() };
+    const sharing = { ...createFakeSharing(), shareFile: jest.fn() };
     await renderApp({ user: { counts: listCompletedCounts(3650) }, adapters: { sharing } });
     await exportHistory();
     expect(sharing.shareFile.mock.calls[0][0].content.match(/,completed\r\n/g)).toHaveLength(3650);
   });
 
   test('a failed export says so', async () => {
-    const sharing = { shareFile: () => Promise.reject(new Error('disk is full')) };
+    const sharing = {
+      ...createFakeSharing(),
+      shareFile: () => Promise.reject(new Error('disk is full')),
+    };
     await renderApp({ adapters: { sharing } });
     await exportHistory();
     expect(screen.getByText(/couldn’t export your history/)).toBeOnTheScreen();
