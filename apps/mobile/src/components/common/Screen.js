@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { spacing } from '../../styles';
 import { ScreenBackground } from './ScreenBackground';
 
@@ -26,6 +27,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, isRefre
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const scrollProps = useScrollToFocusedInput();
   const isLargeText = useIsLargeText();
   const maxFixedFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_HEIGHT_RATIO;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -56,6 +58,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, isRefre
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            {...scrollProps}
           >
             {children}
             {isFooterInline && footerView}

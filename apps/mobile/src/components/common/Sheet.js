@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { motion, radii, spacing } from '../../styles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -25,6 +28,10 @@ export function Sheet({ title, onClose, isList, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const panelStyle = { backgroundColor: colors.card, paddingBottom: insets.bottom };
+  const scrollProps = useScrollToFocusedInput();
+  // A screen reader reads the first title itself, but says nothing when the step changes.
+  const [firstTitle] = useState(title);
+  useAnnouncement(title !== firstTitle && title);
 
   return (
     <Modal
@@ -63,7 +70,11 @@ export function Sheet({ title, onClose, isList, children }) {
           {isList ? (
             <View style={[styles.content, styles.fill]}>{children}</View>
           ) : (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              {...scrollProps}
+            >
               {children}
             </ScrollView>
           )}
