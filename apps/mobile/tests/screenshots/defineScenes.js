@@ -20,7 +20,8 @@ function waitForLayout(page) {
 /** Scrolls each overflowing view to its end. Returns a handle to their previous offsets. */
 function scrollToEnd(page) {
   return page.evaluateHandle(() => {
-    const scrollViews = [...document.querySelectorAll('div')].filter(
+    const topLayer = document.querySelector('[role=dialog]') ?? document;
+    const scrollViews = [...topLayer.querySelectorAll('div')].filter(
       (element) =>
         element.scrollHeight - element.scrollTop > element.clientHeight + 1 &&
         getComputedStyle(element).overflowY === 'auto' &&

@@ -28,16 +28,18 @@ function scaleTexts(fontScale) {
     return 1;
   }
 
-  const rules = [...document.querySelectorAll('[dir], input, textarea')].map((element, index) => {
-    const scale = getScale(element);
-    element.dataset.textIndex = index;
-    if (scale === 1) return '';
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return `[data-text-index="${index}"] {
+  const rules = [...document.querySelectorAll('[dir], span, input, textarea')].map(
+    (element, index) => {
+      const scale = getScale(element);
+      element.dataset.textIndex = index;
+      if (scale === 1) return '';
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return `[data-text-index="${index}"] {
       font-size: calc(${fontSize} * ${scale}) !important;
       line-height: calc(${lineHeight} * ${scale}) !important;
     }`;
-  });
+    },
+  );
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(rules.join(''));
   document.adoptedStyleSheets = [styleSheet];

@@ -20,8 +20,7 @@ export function Sunrise() {
     >
       <Defs>
         <LinearGradient id="sunrise" x1="0" y1="0" x2="0" y2="0.55">
-          <Stop offset="0" stopColor={colors.sunHighlight} />
-          <Stop offset="0.3" stopColor={colors.accentStart} />
+          <Stop offset="0" stopColor={colors.accentStart} />
           <Stop offset="1" stopColor={colors.accentEnd} />
         </LinearGradient>
       </Defs>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../locales/errorMessage';
+import { spacing } from '../../styles';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
@@ -14,11 +15,15 @@ export function Confirmation({
   error,
   onConfirm,
   onCancel,
+  children,
 }) {
   const { t } = useTranslation();
   return (
     <>
-      <Text color="textSecondary">{message}</Text>
+      <Text color="textSecondary" style={{ marginBottom: spacing.xxs }}>
+        {message}
+      </Text>
+      {children}
       <ErrorText message={error && getErrorMessage(error)} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}

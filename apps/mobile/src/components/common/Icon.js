@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { sizes } from '../../styles';
 
-const DIRECTIONAL_NAME = /^(chevron-(back|forward)|arrow-(back|forward|undo)|log-out|exit)/;
+const DIRECTIONAL_NAME = /^(chevron-(back|forward)|arrow-(back|forward|undo)|log-out|exit|open)/;
 
 /** A decorative Ionicon. One that points along the reading direction is mirrored in Arabic. */
 export function Icon({ name, size = sizes.icon, color = 'text' }) {

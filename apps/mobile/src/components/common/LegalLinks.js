@@ -20,13 +20,20 @@ export function LegalLinks({ note }) {
           {note}
         </Text>
       )}
-      {PAGES.map((page) => (
-        <Touchable key={page} role="link" onPress={() => openPage(`/${page}`)} style={styles.link}>
-          <Text variant="caption" color="accent" isCentered style={styles.linkText}>
-            {t(`common.${page}`)}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={styles.row}>
+        {PAGES.map((page) => (
+          <Touchable
+            key={page}
+            role="link"
+            onPress={() => openPage(`/${page}`)}
+            style={styles.link}
+          >
+            <Text variant="caption" color="accent" isCentered style={styles.linkText}>
+              {t(`common.${page}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }

@@ -9,6 +9,7 @@ export function LoadingState() {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
+      accessible
       accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.ring}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, sizes, spacing } from '../../styles';
 import { Icon, IconButton, Text, Touchable } from '../common';
 
@@ -13,6 +14,7 @@ const MAX_LABEL_LENGTH = 85;
 export function Notice({ icon, tone = 'accent', title, message, action, onDismiss }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const Body = action ? Touchable : View;
   const isSmall = title || message.length + (action?.label.length ?? 0) > MAX_LABEL_LENGTH;
   useAnnouncement(title ?? message);
@@ -23,7 +25,7 @@ export function Notice({ icon, tone = 'accent', title, message, action, onDismis
       <Body
         accessible
         onPress={action && (() => action.onPress())}
-        style={[styles.body, !onDismiss && styles.bodyAtEdge]}
+        style={[styles.body, isLargeText && styles.tallBody, !onDismiss && styles.bodyAtEdge]}
       >
         {title && <Text variant="labelStrong">{title}</Text>}
         <Text variant={isSmall ? 'caption' : 'label'}>
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     marginStart: 10,
     paddingVertical: spacing.xxs,
   },
+  tallBody: { paddingVertical: spacing.sm },
   bodyAtEdge: { marginEnd: spacing.sm },
 });

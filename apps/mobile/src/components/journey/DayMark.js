@@ -11,7 +11,7 @@ const APPEARANCES = {
   frozen: { icon: 'snow', color: 'frozen', background: 'frozenTint' },
   missed: { icon: 'remove', color: 'error', background: 'errorTint' },
   pending: { color: 'accent', border: 'accent', borderWidth: 2 },
-  upcoming: { color: 'textSecondary', border: 'divider', borderWidth: 1 },
+  upcoming: { color: 'textSecondary', border: 'faintOutline', borderWidth: 1 },
   unknown: { background: 'divider' },
 };
 

@@ -29,7 +29,7 @@ export function DaySheet({ day, lastDay, onSelectDay, onClose }) {
 
   return (
     <Sheet title={t('day.number', { day: journeyDay })} onClose={onClose}>
-      <Text color="textSecondary" style={styles.subtitle}>
+      <Text color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.subtitle}>
         {t('journey.detail.subtitle', { date, phase: t(`phases.${getPhase(journeyDay)}.name`) })}
       </Text>
       <Stepper

@@ -1,33 +1,44 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { Card, Text } from '../common';
 
 const STAT_NAMES = ['currentStreak', 'bestStreak', 'totalCount'];
-const MIN_CARD_WIDTH = 96;
 
+/** Three cards side by side, or at large text sizes three rows of one card. */
 export function JourneyStats({ journey }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const minWidth = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
+  const isLargeText = useIsLargeText();
+  const [Group, Stat] = isLargeText ? [Card, View] : [View, Card];
 
   return (
-    <View style={styles.row}>
+    <Group style={isLargeText ? styles.list : styles.cards}>
       {STAT_NAMES.map((name) => (
-        <Card key={name} accessible testID={name} style={[styles.card, { minWidth }]}>
-          <Text variant="heading">{formatNumber(journey[name])}</Text>
+        <Stat key={name} accessible testID={name} style={isLargeText ? styles.row : styles.card}>
+          <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            {formatNumber(journey[name])}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {t(`journey.stats.${name}`)}
           </Text>
-        </Card>
+        </Stat>
       ))}
-    </View>
+    </Group>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  card: { flexGrow: 1, gap: 2, padding: spacing.sm },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  card: { flexGrow: 1, minWidth: 96, gap: 2, padding: spacing.sm },
+  list: { paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

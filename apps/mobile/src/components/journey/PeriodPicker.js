@@ -8,6 +8,9 @@ import { sizes, spacing } from '../../styles';
 import { Divider, Icon, RadioRow, Sheet, Text, Touchable } from '../common';
 import { Stepper } from './Stepper';
 
+// The range has to fit between the two step buttons.
+const MAX_FONT_SCALE = 1.4;
+
 /** Chooses the 66 days that the grid shows: one step at a time, or from a list, newest first. */
 export function PeriodPicker({ journey, periodIndex, onChange }) {
   const { t } = useTranslation();
@@ -50,12 +53,23 @@ export function PeriodPicker({ journey, periodIndex, onChange }) {
       >
         <Touchable testID="period" onPress={() => setIsListOpen(true)} style={styles.current}>
           <View style={styles.title}>
-            <Text variant="labelStrong" color="accent" isCentered style={styles.titleText}>
+            <Text
+              variant="labelStrong"
+              color="accent"
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.titleText}
+            >
               {getTitle(periodIndex)}
             </Text>
             <Icon name="chevron-down" color="accent" size={14} />
           </View>
-          <Text variant="caption" color="textSecondary" isCentered>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {getDateRange(periodIndex)}
           </Text>
         </Touchable>
@@ -64,7 +78,6 @@ export function PeriodPicker({ journey, periodIndex, onChange }) {
         <Sheet isList title={t('journey.allPeriods')} onClose={() => setIsListOpen(false)}>
           <FlatList
             role="radiogroup"
-            aria-label={t('journey.allPeriods')}
             data={periodIndexes}
             keyExtractor={String}
             renderItem={renderPeriod}

@@ -2,13 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../styles';
-import { Button, Card, IconDisc, Text, Toggle, Touchable } from '../common';
+import { Button, Card, IconButton, IconDisc, Text, Toggle, Touchable } from '../common';
 
 /** One reminder. While `isEditing`, a remove button takes the place of its switch. */
 export function ReminderCard({ reminder, isEditing, onPressTime, onToggle, onRemove }) {
   const { t } = useTranslation();
   const time = useFormat().formatTime(reminder.time);
+  const isLargeText = useIsLargeText();
+  const removeLabel = t('reminders.removeTime', { time });
+  const removeButton = isLargeText ? (
+    <IconButton isTinted icon="trash-outline" label={removeLabel} onPress={onRemove} />
+  ) : (
+    <Button
+      isCompact
+      variant="danger"
+      label={t('reminders.remove')}
+      aria-label={removeLabel}
+      onPress={onRemove}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -17,7 +31,7 @@ export function ReminderCard({ reminder, isEditing, onPressTime, onToggle, onRem
         onPress={onPressTime}
         style={styles.timeButton}
       >
-        <IconDisc name="alarm-outline" />
+        {!isLargeText && <IconDisc name="alarm-outline" />}
         <Text
           variant="title"
           color={reminder.enabled ? 'text' : 'textSecondary'}
@@ -27,13 +41,7 @@ export function ReminderCard({ reminder, isEditing, onPressTime, onToggle, onRem
         </Text>
       </Touchable>
       {isEditing ? (
-        <Button
-          isCompact
-          variant="danger"
-          label={t('reminders.remove')}
-          aria-label={t('reminders.removeTime', { time })}
-          onPress={onRemove}
-        />
+        removeButton
       ) : (
         <Toggle
           label={t('reminders.toggle', { time })}

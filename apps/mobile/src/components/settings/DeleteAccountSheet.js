@@ -17,11 +17,6 @@ export function DeleteAccountSheet({ onClose }) {
 
   return (
     <Sheet title={t('settings.deletion.title')} onClose={closeUnlessPending}>
-      <Banner
-        icon="card-outline"
-        message={t('settings.deletion.billing')}
-        action={{ label: t('settings.deletion.openStore'), onPress: openStoreSubscriptions }}
-      />
       <Confirmation
         message={t('settings.deletion.message')}
         confirmLabel={t('settings.deletion.confirm')}
@@ -29,7 +24,13 @@ export function DeleteAccountSheet({ onClose }) {
         error={deletion.error}
         onConfirm={deletion.run}
         onCancel={closeUnlessPending}
-      />
+      >
+        <Banner
+          icon="card-outline"
+          message={t('settings.deletion.billing')}
+          action={{ label: t('settings.deletion.openStore'), onPress: openStoreSubscriptions }}
+        />
+      </Confirmation>
     </Sheet>
   );
 }

@@ -51,7 +51,6 @@ export function TimeZoneSheet({ value, onChange, onClose }) {
       />
       <FlatList
         role="radiogroup"
-        aria-label={t('timeZone.title')}
         data={zones}
         keyExtractor={(zone) => zone.name}
         renderItem={renderZone}

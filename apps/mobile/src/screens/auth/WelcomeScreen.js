@@ -6,6 +6,7 @@ import { Sunrise } from '../../components/auth/Sunrise';
 import { BenefitList, Button, Intro, LegalLinks, PhraseText } from '../../components/common';
 import { useTheme } from '../../context/ThemeContext';
 import { PHRASES } from '../../domain/phrases';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 
 const BENEFIT_ICONS = { start: 'finger-print', freeze: 'snow-outline', together: 'heart-outline' };
@@ -16,6 +17,8 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Large text makes the screen scroll, and scrolled text must not pass under the status bar.
+  const statusBarCoverHeight = useIsLargeText() ? insets.top : 0;
   const benefits = Object.entries(BENEFIT_ICONS).map(([name, icon]) => ({
     icon,
     title: t(`welcome.${name}.title`),
@@ -24,6 +27,7 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <View style={{ height: statusBarCoverHeight, backgroundColor: colors.backgroundTop }} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.sky, { backgroundColor: colors.backgroundTop }]}>
           <Sunrise />
@@ -31,7 +35,7 @@ export function WelcomeScreen({ navigation }) {
             phrase={PHRASES[0]}
             fontSize={42}
             color="accent"
-            style={{ marginTop: insets.top, marginBottom: SUN_HEIGHT }}
+            style={{ marginTop: insets.top - statusBarCoverHeight, marginBottom: SUN_HEIGHT }}
           />
         </View>
         <View style={styles.text}>
