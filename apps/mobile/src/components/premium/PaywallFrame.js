@@ -48,5 +48,5 @@ export function PaywallFrame({ message, checkout, currentPlan, action, children 
 
 const styles = StyleSheet.create({
   // The links' touch targets already include this space.
-  links: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  links: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
 });

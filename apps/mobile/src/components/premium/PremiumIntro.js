@@ -29,15 +29,21 @@ export function PremiumIntro({ message, hasNotice, children }) {
   }));
 
   return (
-    <View style={styles.intro}>
-      {hasSun && <Sun size={96} />}
+    <View>
+      {hasSun && (
+        <View style={styles.sun}>
+          <Sun size={96} />
+        </View>
+      )}
       <Intro isCentered title={t('premium.title')} message={message} />
-      {children}
+      {children && <View style={styles.children}>{children}</View>}
       {hasBenefits && <BenefitList benefits={benefits} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.xxs },
+  // The sun extends into the header's empty centre.
+  sun: { marginTop: -spacing.xxs, marginBottom: spacing.xxs },
+  children: { marginVertical: spacing.xs },
 });

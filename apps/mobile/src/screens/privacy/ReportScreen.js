@@ -53,10 +53,9 @@ export function ReportScreen({ navigation, route }) {
     );
   }
 
-  const requestError = report.error && getErrorMessage(report.error);
   const footer = (
     <>
-      <ErrorText message={reason.fieldState.error?.message ?? requestError} />
+      <ErrorText message={report.error && getErrorMessage(report.error)} />
       <Button label={t('report.submit')} isLoading={report.isPending} onPress={submitReport} />
     </>
   );
@@ -75,6 +74,7 @@ export function ReportScreen({ navigation, route }) {
           ))}
         </ListCard>
       </View>
+      <ErrorText message={reason.fieldState.error?.message} />
       <FormField
         control={control}
         name="comment"
