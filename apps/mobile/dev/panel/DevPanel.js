@@ -32,8 +32,14 @@ export function DevPanel({ services, controls }) {
 
   if (!isOpen) {
     return (
-      <Pressable role="button" hitSlop={8} onPress={() => setIsOpen(true)} style={styles.tab}>
-        <Text style={styles.tabText}>DEV</Text>
+      <Pressable
+        role="button"
+        aria-label="Open the dev panel"
+        hitSlop={12}
+        onPress={() => setIsOpen(true)}
+        style={styles.tab}
+      >
+        <Text style={styles.tabText}>{'D\nE\nV'}</Text>
       </Pressable>
     );
   }
@@ -48,8 +54,16 @@ export function DevPanel({ services, controls }) {
 }
 
 const styles = StyleSheet.create({
-  tab: { position: 'absolute', end: 0, top: '20%', padding: 6, backgroundColor: '#1C1C1ECC' },
-  tabText: { color: '#FFFFFF', fontSize: 10, fontWeight: '700' },
+  // Narrow enough to stay inside the screens' gutter.
+  tab: {
+    position: 'absolute',
+    end: 0,
+    top: '12%',
+    width: 15,
+    paddingVertical: 6,
+    backgroundColor: '#1C1C1ECC',
+  },
+  tabText: { color: '#FFFFFF', fontSize: 10, fontWeight: '700', textAlign: 'center' },
   panel: {
     position: 'absolute',
     top: 0,
