@@ -28,8 +28,9 @@ test.describe('Journey', () => {
     const firstPeriod = phone.page.getByRole('radio', { name: /The first 66 days/ });
     await expect(async () => {
       await phone.page.getByRole('radio').last().scrollIntoViewIfNeeded();
-      await firstPeriod.click({ timeout: 500 });
+      await expect(firstPeriod).toBeVisible({ timeout: 500 });
     }).toPass();
+    await firstPeriod.click();
     await expect(getCell(phone, 1)).toHaveAccessibleName(/^Day 1, .*2017: Completed$/);
     await phone.getButton('Back to today').click();
     await expect(phone.getLabelled('Day 3,650, March 5, 2027: Completed')).toBeVisible();
