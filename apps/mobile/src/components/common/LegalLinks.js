@@ -16,7 +16,7 @@ export function LegalLinks({ note }) {
   return (
     <View style={styles.row}>
       {note && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.note}>
           {note}
         </Text>
       )}
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.md,
   },
+  note: { marginVertical: spacing.xs },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });
