@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles';
 import { Icon, ProgressRing, Text } from '../common';
 import { Initial } from '../social/Avatar';
@@ -12,6 +13,8 @@ import { SwipeToRemove } from './SwipeToRemove';
 
 function FriendFigures({ friend: { count, goal, currentStreak } }) {
   const { t } = useTranslation();
+  // Beside large Arabic digits, a small flame would read as a zero.
+  const flameSize = useIsLargeText() ? 24 : 14;
   return (
     <View style={styles.figures}>
       <Text variant="label" color="textSecondary">
@@ -19,7 +22,7 @@ function FriendFigures({ friend: { count, goal, currentStreak } }) {
       </Text>
       {currentStreak > 0 && (
         <View style={styles.streak}>
-          <Icon name="flame" color="accent" size={14} />
+          <Icon name="flame" color="accent" size={flameSize} />
           <Text variant="label" color="textSecondary">
             {t('common.dayCount', { count: currentStreak })}
           </Text>
