@@ -34,7 +34,7 @@ function createTabOptions(label, icon) {
         variant={focused ? 'captionStrong' : 'caption'}
         color={getColor(focused)}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        allowFontScaling={false}
       >
         {label}
       </Text>
