@@ -3,8 +3,9 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import ar from './ar.json';
+import en from './en.json';
 import { formatNumber } from './format';
-import { resources } from './resources';
 
 export const LANGUAGES = ['en', 'ar'];
 
@@ -13,7 +14,7 @@ export const i18n = createInstance();
 i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources,
+  resources: { en: { translation: en }, ar: { translation: ar } },
   interpolation: { escapeValue: false },
 });
 

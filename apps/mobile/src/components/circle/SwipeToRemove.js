@@ -7,6 +7,9 @@ import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../styles';
 import { Icon, Text } from '../common';
 
+// Swipeable measures its actions assuming the direction that the app was launched in.
+const LAUNCH_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
+
 /** Calls `onRemove` when its row is swiped toward the start edge, and then slides the row back. */
 export function SwipeToRemove({ isEnabled, onRemove, children }) {
   const { t } = useTranslation();
@@ -31,7 +34,7 @@ export function SwipeToRemove({ isEnabled, onRemove, children }) {
       renderRightActions={direction === 'ltr' ? renderAction : undefined}
       onSwipeableWillOpen={onRemove}
       onSwipeableOpen={() => swipeableRef.current?.close()}
-      containerStyle={styles.container}
+      containerStyle={{ direction: LAUNCH_DIRECTION }}
       childrenContainerStyle={{ direction, backgroundColor: colors.card }}
     >
       {children}
@@ -40,8 +43,6 @@ export function SwipeToRemove({ isEnabled, onRemove, children }) {
 }
 
 const styles = StyleSheet.create({
-  // Swipeable measures its actions assuming the direction that the app was launched in.
-  container: { direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
   action: {
     width: 80,
     alignItems: 'center',

@@ -1,9 +1,4 @@
-import { createInstance } from 'i18next';
-
-import { resources } from '../../../src/locales/resources';
-
-const translations = createInstance();
-translations.init({ resources });
+import { i18n } from '../../../src/locales/i18n';
 
 /** One browser context that runs the preview, as one phone. */
 export class Phone {
@@ -11,7 +6,7 @@ export class Phone {
     this.page = page;
     this.server = server;
     /** Translates a key without variables, for steps that run in both languages. */
-    this.t = translations.getFixedT(language);
+    this.t = i18n.getFixedT(language);
     this.counter = page.getByTestId('counter').filter({ visible: true });
     this.count = page.getByTestId('count').filter({ visible: true });
   }
