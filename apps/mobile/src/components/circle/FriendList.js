@@ -1,13 +1,12 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveFriend } from '../../hooks/useCircle';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useModerationActions } from '../../hooks/useModerationActions';
 import { ListCard } from '../common';
 import { ActionSheet } from '../social/ActionSheet';
 import { FriendRow } from './FriendRow';
-
-const INITIAL_ROW_COUNT = 12;
 
 function FriendMenu({ friend: { id, displayName: name }, actionId, onClose }) {
   const { t } = useTranslation();
@@ -37,8 +36,7 @@ function FriendMenu({ friend: { id, displayName: name }, actionId, onClose }) {
 
 export function FriendList({ friends, isOffline }) {
   const [menu, setMenu] = useState(null);
-  // The rows below the first screen render in the background, so a full circle opens at once.
-  const renderedFriends = useDeferredValue(friends, friends.slice(0, INITIAL_ROW_COUNT));
+  const renderedFriends = useDeferredRows(friends);
   // A press that ends a swipe must not replace the question that the swipe opened.
   const openMenu = useCallback(
     (friend, actionId) => setMenu((shown) => shown ?? { friend, actionId }),

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useUser } from '../../context/UserContext';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { ListCard } from '../common';
 import { MemberMenu } from './MemberMenu';
 import { MemberRow } from './MemberRow';
@@ -10,7 +11,11 @@ export function MemberList({ group, isOffline }) {
   const { userId } = useUser();
   const [selectedMember, setSelectedMember] = useState(null);
   const isSelf = (member) => member.id === userId;
-  const members = [...group.members].sort((first, second) => isSelf(second) - isSelf(first));
+  const sortedMembers = useMemo(
+    () => [...group.members].sort((a, b) => (b.id === userId) - (a.id === userId)),
+    [group.members, userId],
+  );
+  const members = useDeferredRows(sortedMembers);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,13 +28,21 @@ function CountText({ dialSize, color }) {
   );
 }
 
-function GoalRing({ size, children }) {
-  const progress = useJourney(({ count, goal }) => Math.min(count / goal, 1));
+const RingAndSun = memo(function RingAndSun({ size, progress }) {
   return (
     <ProgressRing progress={progress} size={size} thickness={size * 0.042}>
-      {children}
+      <SunDisc size={size * 0.85} progress={progress} />
     </ProgressRing>
   );
+});
+
+/** The picture costs more to draw than the count, so it follows a tap without delaying the count. */
+function GoalProgress({ size }) {
+  const progress = useJourney(({ count, goal }) => Math.min(count / goal, 1));
+  const deferredProgress = useDeferredValue(progress);
+  // The text's colour changes at the goal, and needs its background in the same frame.
+  const isCrossingGoal = Math.max(progress, deferredProgress) === 1;
+  return <RingAndSun size={size} progress={isCrossingGoal ? progress : deferredProgress} />;
 }
 
 /** The ring, the sun and the count. Only the parts that a tap changes select the count. */
@@ -46,25 +55,25 @@ export function Dial({ size }) {
 
   return (
     <View style={[styles.dial, isCompleted && { boxShadow: colors.sunGlow }]}>
-      <GoalRing size={size}>
-        <SunDisc size={size * 0.85} isFull={isCompleted}>
-          <CountText dialSize={size} color={color} />
-          <Text
-            variant={size > 220 ? 'bodyStrong' : 'labelStrong'}
-            color={color}
-            isCentered
-            maxFontSizeMultiplier={1.2}
-            style={{ maxWidth: size * 0.66 }}
-          >
-            {t(isCompleted ? 'home.goalComplete' : 'home.ofGoal', { goal })}
-          </Text>
-        </SunDisc>
-      </GoalRing>
+      <GoalProgress size={size} />
+      <View style={[StyleSheet.absoluteFill, styles.centered]}>
+        <CountText dialSize={size} color={color} />
+        <Text
+          variant={size > 220 ? 'bodyStrong' : 'labelStrong'}
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={1.2}
+          style={{ maxWidth: size * 0.66 }}
+        >
+          {t(isCompleted ? 'home.goalComplete' : 'home.ofGoal', { goal })}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   dial: { borderRadius: radii.round },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   count: { fontVariant: ['tabular-nums'] },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useJourney } from '../../hooks/useJourney';
 
 function FullSun() {
   const { colors } = useTheme();
@@ -20,34 +19,29 @@ function FullSun() {
   );
 }
 
-/** Slides its children up as the count rises, so that a tap changes only a transform. */
-function RisingLayer({ distance, children }) {
-  const translateY = useJourney(({ count, goal }) => distance * (1 - count / goal));
-  return <View style={[StyleSheet.absoluteFill, { transform: [{ translateY }] }]}>{children}</View>;
-}
-
-/** The disc inside the ring. It warms from its lower edge until it `isFull`. */
-export function SunDisc({ size, isFull, children }) {
+/** The disc inside the ring. It warms from its lower edge, and is a full sun at `progress` 1. */
+export function SunDisc({ size, progress }) {
   const { colors } = useTheme();
   const discStyle = { width: size, height: size, borderRadius: size / 2 };
+  // The warmth is one fixed gradient that slides up.
+  const warmthStyle = { transform: [{ translateY: size * 0.8 * (1 - progress) }] };
 
   return (
     <View style={[styles.disc, discStyle, { backgroundColor: colors.card }]}>
-      {isFull ? (
+      {progress >= 1 ? (
         <FullSun />
       ) : (
-        <RisingLayer distance={size * 0.8}>
+        <View style={[StyleSheet.absoluteFill, warmthStyle]}>
           <LinearGradient
             colors={[colors.card, colors.sunWarmth]}
             style={StyleSheet.absoluteFill}
           />
-        </RisingLayer>
+        </View>
       )}
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  disc: { overflow: 'hidden' },
 });
