@@ -72,6 +72,27 @@ test('Circle refetches when it regains focus', async () => {
   expect(transport.getBodies('/circle')).toHaveLength(requestCount + 1);
 });
 
+describe('at the next quarter hour, which is midnight for a friend', () => {
+  const ROLLOVER_DELAY_MS = 16 * 60_000;
+
+  test('a focused Circle shows the new date of the friend', async () => {
+    const friend = { id: 'hana', displayName: 'Hana', status: 'completed', isNudged: false };
+    const circle = { friends: [friend], incomingRequests: [], outgoingRequests: [] };
+    await openCircle({ responses: { 'get /circle': () => structuredClone(circle) } });
+    friend.status = 'pending';
+    await settleApp(ROLLOVER_DELAY_MS);
+    expect(screen.getByLabelText('Hana, Not yet today')).toBeOnTheScreen();
+  });
+
+  test('an unfocused Circle sends no request', async () => {
+    const { transport } = await openCircle();
+    await pressLabel('Home');
+    const requestCount = transport.getBodies('/circle').length;
+    await settleApp(ROLLOVER_DELAY_MS);
+    expect(transport.getBodies('/circle')).toHaveLength(requestCount);
+  });
+});
+
 test('pull to refresh requests the circle', async () => {
   const { transport } = await openCircle();
   const requestCount = transport.getBodies('/circle').length;
