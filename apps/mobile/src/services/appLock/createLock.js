@@ -4,7 +4,7 @@ import { createStoredRecord } from '../createStoredRecord';
 import { joinUnsubscribes, subscribeToForeground, subscribeToLanguageChange } from '../events';
 import { createLockConfiguration, getLockedFrom, getLockExpiry } from './lockConfiguration';
 
-const DEFAULT_SETTINGS = { isEnabled: false, wasRevoked: false };
+const DEFAULT_SETTINGS = { isEnabled: false, wasRevoked: false, isSuspensionDismissed: false };
 
 const INITIAL_STATE = {
   ...DEFAULT_SETTINGS,
@@ -36,6 +36,10 @@ export function createLock({ services, storage, journey, userId }) {
     appliedConfiguration = createLockConfiguration(settings.getState().isEnabled, journeyState);
     await appLock.configure(appliedConfiguration);
     store.setState({ isShielding: await appLock.isShielding() });
+    // A renewal resets the dismissal, so that the next expiry is reported too.
+    if (getLockExpiry(journey.getState()) > 0 && settings.getState().isSuspensionDismissed) {
+      await settings.update({ isSuspensionDismissed: false });
+    }
   }
 
   const applyInBackground = () => applyConfiguration().catch(reportError);
@@ -133,5 +137,6 @@ export function createLock({ services, storage, journey, userId }) {
     },
 
     dismissRevocation: () => settings.update({ wasRevoked: false }),
+    dismissSuspension: () => settings.update({ isSuspensionDismissed: true }),
   };
 }

@@ -94,6 +94,13 @@ test('expiry suspends the lock and keeps it enabled', async () => {
   expect(appLock.configuration).toMatchObject({ isEnabled: true, premiumExpiresAt: 0 });
 });
 
+test('an active Premium period resets a dismissed suspension', async () => {
+  const { lock } = await setUpLock();
+  await lock.dismissSuspension();
+  await lock.refresh();
+  expect(lock.getState().isSuspensionDismissed).toBe(false);
+});
+
 test('a restart never sends a disabled or expired configuration', async () => {
   const { appLock, device, lock, startLock } = await setUpLock();
   const { configuration } = appLock;

@@ -6,6 +6,7 @@ import { installFakeTimers } from '../../support/fakeClock';
 import { createFakeNativeLock } from '../../support/fakeNativeLock';
 import { createFakeStore, RECEIPTS_URL } from '../../support/fakeStore';
 import { respondWithApiError } from '../../support/fakeTransport';
+import { pressLabel } from '../../support/pressControl';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 installFakeTimers('2027-03-05T09:00:00Z');
@@ -153,5 +154,36 @@ describe('App Lock', () => {
     await press('App Lock');
     await press('Try again');
     expect(screen.getByText('Screen Time')).toBeOnTheScreen();
+  });
+});
+
+describe('after Premium expires', () => {
+  const SUSPENDED_NOTICE = 'App Lock is paused until Premium is renewed.';
+
+  async function expirePremium({ isLockEnabled }) {
+    const selection = { count: 1, apps: [] };
+    const { services } = await openAppLock({ permissions: GRANTED, selection });
+    fireEvent(screen.getByLabelText('Lock until my goal'), 'valueChange', isLockEnabled);
+    await settleApp();
+    await pressLabel('Back');
+    await pressLabel('Home');
+    services.clock.setTime('2027-04-05T10:00:00Z');
+    await settleApp(60_000);
+  }
+
+  test('Home says that an enabled lock is paused', async () => {
+    await expirePremium({ isLockEnabled: true });
+    expect(screen.getByText(SUSPENDED_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('Dismiss hides the App Lock notice', async () => {
+    await expirePremium({ isLockEnabled: true });
+    await pressLabel('Dismiss');
+    expect(screen.queryByText(SUSPENDED_NOTICE)).toBeNull();
+  });
+
+  test('Home has no notice for a disabled lock', async () => {
+    await expirePremium({ isLockEnabled: false });
+    expect(screen.queryByText(SUSPENDED_NOTICE)).toBeNull();
   });
 });
