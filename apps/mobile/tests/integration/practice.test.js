@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeSharing } from '../../dev/preview/fakeSharing';
 import { installFakeTimers } from '../support/fakeClock';
@@ -23,6 +24,21 @@ describe('Add a count', () => {
     await pressControl('Add to today');
     await pressControl('Undo 33');
     expect(screen.getByTestId('count')).toHaveTextContent('2');
+  });
+
+  test('an added amount is announced to a screen reader', async () => {
+    await renderApp();
+    await typeAmount('12');
+    await pressControl('Add to today');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added 12 to today.');
+  });
+
+  test('no toast covers the notice of an amount that earns a freeze', async () => {
+    await renderApp({ user: { counts: [...listCompletedCounts(6), 0] } });
+    await typeAmount('45');
+    await pressControl('Add to today');
+    expect(screen.getByText('You earned a freeze')).toBeOnTheScreen();
+    expect(screen.queryByText('Added 45 to today.')).toBeNull();
   });
 
   test('a double press adds once', async () => {

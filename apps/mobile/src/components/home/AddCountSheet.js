@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { useToast } from '../../context/ToastContext';
 import { MAX_ADDED_COUNT, parseAddedCount } from '../../domain/addedCount';
 import { useCountTap } from '../../hooks/useCountTap';
 import { useFormat } from '../../hooks/useFormat';
@@ -15,7 +14,6 @@ const COMMON_AMOUNTS = [33, 100];
 export function AddCountSheet({ form, onClose }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const showToast = useToast();
   const addCount = useCountTap();
   const remaining = useJourney((journey) => journey.goal - journey.count);
 
@@ -36,7 +34,8 @@ export function AddCountSheet({ form, onClose }) {
     form.reset();
     addCount(amount);
     onClose();
-    showToast(t('addCount.added', { amount }));
+    // A toast would cover the notice that completing the goal can show.
+    AccessibilityInfo.announceForAccessibility(t('addCount.added', { amount }));
   });
 
   return (
