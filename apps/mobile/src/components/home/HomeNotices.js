@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppLockNotice } from '../../hooks/useAppLockNotice';
+import { useLockRevokedNotice, useLockSuspendedNotice } from '../../hooks/useAppLockNotice';
 import { useMomentNotice } from '../../hooks/useMomentNotice';
 import { useNudgeNotice } from '../../hooks/useNudgeNotice';
 import { useSyncProblemNotice } from '../../hooks/useSyncProblemNotice';
@@ -14,10 +14,11 @@ import { Notice } from './Notice';
 export function HomeNotices({ children }) {
   const notice = [
     useSyncProblemNotice(),
-    useAppLockNotice(),
+    useLockRevokedNotice(),
     useTimeZoneNotice(),
     useNudgeNotice(),
     useMomentNotice(),
+    useLockSuspendedNotice(),
   ].find(Boolean);
 
   return (

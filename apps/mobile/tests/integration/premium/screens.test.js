@@ -160,15 +160,19 @@ describe('App Lock', () => {
 describe('after Premium expires', () => {
   const SUSPENDED_NOTICE = 'App Lock is paused until Premium is renewed.';
 
-  async function expirePremium({ isLockEnabled }) {
-    const selection = { count: 1, apps: [] };
-    const { services } = await openAppLock({ permissions: GRANTED, selection });
+  async function expirePremium({ isLockEnabled, counts = [0] }) {
+    const appLock = createFakeNativeLock({
+      permissions: GRANTED,
+      selection: { count: 1, apps: [] },
+    });
+    const premiumPeriods = [{ startsAt: 0, endsAt: Date.now() + 60_000 }];
+    await openSettings({ userOptions: { premiumPeriods, counts }, adapters: { appLock } });
+    await press('App Lock');
     fireEvent(screen.getByLabelText('Lock until my goal'), 'valueChange', isLockEnabled);
     await settleApp();
     await pressLabel('Back');
     await pressLabel('Home');
-    services.clock.setTime('2027-04-05T10:00:00Z');
-    await settleApp(60_000);
+    await settleApp(61_000);
   }
 
   test('Home says that an enabled lock is paused', async () => {
@@ -180,6 +184,11 @@ describe('after Premium expires', () => {
     await expirePremium({ isLockEnabled: true });
     await pressLabel('Dismiss');
     expect(screen.queryByText(SUSPENDED_NOTICE)).toBeNull();
+  });
+
+  test('a moment takes precedence over the App Lock notice', async () => {
+    await expirePremium({ isLockEnabled: true, counts: [0, 0] });
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   });
 
   test('Home has no notice for a disabled lock', async () => {
