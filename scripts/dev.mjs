@@ -8,7 +8,9 @@ const POLL_INTERVAL_MS = 200;
 const API_BINARY_PATH = path.resolve('.cache/dev-api');
 
 if (existsSync('.env')) process.loadEnvFile();
-const { PORT = '8080', EXPO_PORT = '8081', DEV_HOST } = process.env;
+const PORT = process.env.PORT ?? '8080';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
+const DEV_HOST = process.env.DEV_HOST;
 const apiUrl = `http://${DEV_HOST ?? '127.0.0.1'}:${PORT}`;
 const children = [];
 
