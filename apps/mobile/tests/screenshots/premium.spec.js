@@ -107,6 +107,7 @@ defineScenes('App Lock on iOS', async ({ phone, server, capture }) => {
   await captureWithText('app-lock-suspended', 'appLock.status.suspended.title');
   await press('common.back');
   await phone.openTab('home');
+  await captureWithText('home-lock-suspended', 'appLock.suspendedNotice');
   await controlLock(phone, 'revokePermissions');
   await captureWithText('home-lock-revoked', 'appLock.revoked.message');
 });
