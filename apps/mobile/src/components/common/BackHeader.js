@@ -20,7 +20,7 @@ export function BackHeader({ title, isModal, onBack, children }) {
       />
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         )}
@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.input,
     paddingHorizontal: spacing.xxs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -7,13 +7,15 @@ import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 export function TextField({ label, hint, errorMessage, onBlur, style, ...inputProps }) {
-  const { colors, typography, scheme } = useTheme();
+  const { colors, typography, scheme, direction } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.outline;
   const { fontFamily, fontSize } = typography.body.style;
   const themedStyle = {
     fontFamily,
     fontSize,
+    // A TextInput aligns by its content's script, not by the layout direction.
+    textAlign: direction === 'rtl' ? 'right' : 'left',
     color: colors.text,
     backgroundColor: colors.card,
     borderColor: errorMessage ? colors.error : validBorderColor,
