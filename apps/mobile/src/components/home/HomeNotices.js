@@ -15,8 +15,8 @@ export function HomeNotices({ children }) {
   const notice = [
     useSyncProblemNotice(),
     useLockRevokedNotice(),
-    useTimeZoneNotice(),
     useNudgeNotice(),
+    useTimeZoneNotice(),
     useMomentNotice(),
     useLockSuspendedNotice(),
   ].find(Boolean);

@@ -24,6 +24,7 @@ export function PeriodPicker({ journey, periodIndex, onChange }) {
 
   function getDateRange(index) {
     const { firstDay, lastDay } = getPeriodRange(index);
+    if (firstDay === journey.journeyDay) return t('journey.today');
     const formatDay = (journeyDay) => formatDate(getDay(journey, journeyDay).date, 'medium');
     const lastDate = index === lastIndex ? t('journey.today') : formatDay(lastDay);
     return t('journey.dateRange', { firstDate: formatDay(firstDay), lastDate });
