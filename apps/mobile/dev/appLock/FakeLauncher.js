@@ -5,7 +5,7 @@ import { useStore } from '../../src/hooks/useStore';
 import { INSTALLED_APPS } from './fakeAppLock';
 
 /** The phone's home screen. An app that it opens shows either itself or the shield. */
-export function FakeLauncher({ fakeLock, close }) {
+export function FakeLauncher({ fakeLock, closeScreen }) {
   const { configuration, platform } = useStore(fakeLock.state);
   const [openApp, setOpenApp] = useState(null);
   const closeApp = () => setOpenApp(null);
@@ -14,7 +14,7 @@ export function FakeLauncher({ fakeLock, close }) {
     const { shieldTitle, shieldMessage, openButton, closeButton } = configuration.texts;
     return (
       <EmptyState title={shieldTitle} message={shieldMessage}>
-        {platform === 'android' && <Button label={openButton} onPress={close} />}
+        {platform === 'android' && <Button label={openButton} onPress={closeScreen} />}
         <Button variant="tint" label={closeButton} onPress={closeApp} />
       </EmptyState>
     );
@@ -30,7 +30,7 @@ export function FakeLauncher({ fakeLock, close }) {
     <>
       <Intro title="Launcher" message="Open an app to see whether it is shielded." />
       <ListCard>
-        <ListRow icon="sunny" title="Sahar" onPress={close} />
+        <ListRow icon="sunny" title="Sahar" onPress={closeScreen} />
         {INSTALLED_APPS.map((app) => (
           <ListRow key={app.id} icon={app.icon} title={app.label} onPress={() => setOpenApp(app)} />
         ))}

@@ -8,16 +8,16 @@ import { useStore } from '../../src/hooks/useStore';
 import { INSTALLED_APPS } from './fakeAppLock';
 import { FakeLauncher } from './FakeLauncher';
 
-function FakePermissionRequest({ name, close }) {
+function FakePermissionRequest({ name, closeScreen }) {
   return (
     <EmptyState icon="settings" title="System permission" message={`Sahar requests ${name}.`}>
-      <Button label="Allow" onPress={() => close(true)} />
-      <Button variant="tint" label="Don’t allow" onPress={() => close(false)} />
+      <Button label="Allow" onPress={() => closeScreen(true)} />
+      <Button variant="tint" label="Don’t allow" onPress={() => closeScreen(false)} />
     </EmptyState>
   );
 }
 
-function FakePicker({ texts, isMultiple, selectedIds, close }) {
+function FakePicker({ texts, isMultiple, selectedIds, closeScreen }) {
   const [ids, setIds] = useState(isMultiple ? selectedIds : []);
   const toggleId = (id) =>
     setIds(ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]);
@@ -33,12 +33,12 @@ function FakePicker({ texts, isMultiple, selectedIds, close }) {
             icon={icon}
             title={label}
             isSelected={ids.includes(id)}
-            onPress={() => (isMultiple ? toggleId(id) : close([id]))}
+            onPress={() => (isMultiple ? toggleId(id) : closeScreen([id]))}
           />
         ))}
       </ListCard>
-      {isMultiple && <Button label={texts.doneButton} onPress={() => close(ids)} />}
-      <Button variant="tint" label={texts.cancelButton} onPress={() => close(null)} />
+      {isMultiple && <Button label={texts.doneButton} onPress={() => closeScreen(ids)} />}
+      <Button variant="tint" label={texts.cancelButton} onPress={() => closeScreen(null)} />
     </>
   );
 }

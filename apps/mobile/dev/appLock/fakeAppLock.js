@@ -32,14 +32,14 @@ export function createFakeAppLock(adapters, returnToForeground) {
   const systemScreen = createStore({ screen: null });
   const isIos = () => state.getState().platform === 'ios';
 
-  /** Resolves with the value that the screen passes to `close`. */
+  /** Resolves with the value that the screen passes to `closeScreen`. */
   function showSystemScreen(screen) {
     return new Promise((resolve) => {
-      function close(result) {
+      function closeScreen(result) {
         systemScreen.setState({ screen: null });
         resolve(result);
       }
-      systemScreen.setState({ screen: { ...screen, close } });
+      systemScreen.setState({ screen: { ...screen, closeScreen } });
     });
   }
 

@@ -27,7 +27,7 @@ export function createRealtime(services) {
 
   function scheduleRetry() {
     connection = null;
-    retryTimer = setTimeout(connect, getBackoffDelay(failureCount));
+    retryTimer = setTimeout(openConnection, getBackoffDelay(failureCount));
     failureCount += 1;
   }
 
@@ -36,7 +36,7 @@ export function createRealtime(services) {
     scheduleRetry();
   }
 
-  async function connect() {
+  async function openConnection() {
     const attempt = {};
     connection = attempt;
     try {
@@ -50,7 +50,7 @@ export function createRealtime(services) {
     }
   }
 
-  function disconnect() {
+  function closeConnection() {
     clearTimeout(retryTimer);
     connection?.close?.();
     connection = null;
@@ -60,8 +60,8 @@ export function createRealtime(services) {
   function updateConnection() {
     const shouldBeOpen = appState.isActive() && network.isOnline();
     if (shouldBeOpen && connection) return;
-    disconnect();
-    if (shouldBeOpen) connect();
+    closeConnection();
+    if (shouldBeOpen) openConnection();
   }
 
   return {
@@ -81,7 +81,7 @@ export function createRealtime(services) {
     },
     stop() {
       unsubscribe?.();
-      disconnect();
+      closeConnection();
     },
   };
 }

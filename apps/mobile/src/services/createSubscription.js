@@ -63,7 +63,7 @@ export function createSubscription({ services, client, storage, journey, userId 
   }
 
   /** Picks up a renewal, a refund or an approved purchase, and resubmits stored receipts. */
-  async function refresh() {
+  async function refreshEntitlement() {
     await record.load();
     await enqueueNewReceipt();
     await submitLoop.restart();
@@ -80,17 +80,17 @@ export function createSubscription({ services, client, storage, journey, userId 
   return {
     getState: record.getState,
     subscribe: record.subscribe,
-    refresh,
+    refresh: refreshEntitlement,
 
     async start() {
       submitLoop.resume();
       unsubscribe = joinUnsubscribes(
-        subscribeToForeground(appState, refresh),
-        subscribeToReconnect(network, refresh),
+        subscribeToForeground(appState, refreshEntitlement),
+        subscribeToReconnect(network, refreshEntitlement),
         // A period can end while the app is open, and the store then holds its renewal.
-        subscribeToExpiry(refresh),
+        subscribeToExpiry(refreshEntitlement),
       );
-      await refresh();
+      await refreshEntitlement();
     },
 
     stop() {

@@ -69,13 +69,13 @@ async function startDevServer({ shouldSeed = false } = {}) {
   const url = `http://127.0.0.1:${port}`;
   await waitUntilHealthy(url, child, () => output);
 
-  async function stop() {
+  async function stopServer() {
     child.kill();
     await exited;
     const maintenanceUrl = getDatabaseUrl('postgres');
     execFileSync('dropdb', ['--force', '--maintenance-db', maintenanceUrl, databaseName]);
   }
-  return { url, stop };
+  return { url, stop: stopServer };
 }
 
 module.exports = { REPOSITORY_DIRECTORY, buildDevServer, startDevServer };

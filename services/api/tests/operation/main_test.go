@@ -47,7 +47,7 @@ func startPostgres(t *testing.T) *testbed.Postgres {
 	return testbed.StartPostgres(t, "fsync=off")
 }
 
-func deploy(t *testing.T) *testbed.Deployment {
+func startDeployment(t *testing.T) *testbed.Deployment {
 	return testbed.Deploy(t, startPostgres(t))
 }
 

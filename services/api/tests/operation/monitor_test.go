@@ -11,7 +11,7 @@ import (
 )
 
 func TestMetricsCountRequestsByRoutePatternAndStatus(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance := deployment.StartInstance(releaseBinary)
 
 	for range 2 {
@@ -22,7 +22,7 @@ func TestMetricsCountRequestsByRoutePatternAndStatus(t *testing.T) {
 }
 
 func TestMetricsCountSockets(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance := deployment.StartInstance(releaseBinary)
 
 	instance.API.WithToken(createUser(t, deployment).AccessToken).OpenSocket()
@@ -31,14 +31,14 @@ func TestMetricsCountSockets(t *testing.T) {
 }
 
 func TestAPIPortServesNoMonitorRoute(t *testing.T) {
-	instance := deploy(t).StartInstance(releaseBinary)
+	instance := startDeployment(t).StartInstance(releaseBinary)
 	for _, path := range []string{"/metrics", "/debug/pprof/"} {
 		assert.Equal(t, http.StatusNotFound, instance.API.Send(http.MethodGet, path, nil).Status, path)
 	}
 }
 
 func TestInstanceIsLiveButNotReadyWithoutPostgres(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance := deployment.StartInstance(releaseBinary)
 
 	deployment.Postgres.Crash()
@@ -48,7 +48,7 @@ func TestInstanceIsLiveButNotReadyWithoutPostgres(t *testing.T) {
 }
 
 func TestInstanceBecomesReadyWithoutRedis(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	deployment.Redis.Stop()
 	assert.Equal(t, http.StatusOK,
 		deployment.StartInstance(releaseBinary).API.Send(http.MethodGet, "/healthz", nil).Status)

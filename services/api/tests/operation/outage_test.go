@@ -25,7 +25,7 @@ import (
 const outageCount = 3
 
 func TestKilledInstanceLosesAndDoublesNoTap(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance := deployment.StartInstance(releaseBinary)
 	load := startLoad(t, deployment, instance.API)
 
@@ -40,7 +40,7 @@ func TestKilledInstanceLosesAndDoublesNoTap(t *testing.T) {
 }
 
 func TestTerminatedInstanceExitsCleanlyUnderLoad(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance := deployment.StartInstance(releaseBinary)
 	load := startLoad(t, deployment, instance.API)
 
@@ -51,7 +51,7 @@ func TestTerminatedInstanceExitsCleanlyUnderLoad(t *testing.T) {
 }
 
 func TestPostgresCrashLosesAndDoublesNoTap(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	load := startLoad(t, deployment, deployment.StartInstance(releaseBinary).API)
 
 	for range outageCount {
@@ -65,7 +65,7 @@ func TestPostgresCrashLosesAndDoublesNoTap(t *testing.T) {
 }
 
 func TestEventsBetweenInstancesResumeAfterRedisOutage(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	load := startLoad(t, deployment, deployment.StartInstance(releaseBinary).API)
 	peer, friend := deployment.StartInstance(releaseBinary), createFriend(t, deployment, load.users[0])
 
@@ -109,7 +109,7 @@ func nudgeNewFriend(t *testing.T, deployment *testbed.Deployment, api testbed.Cl
 }
 
 func TestPushesResumeAfterRedisOutage(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance, gateway := startInstanceWithGateway(t, deployment)
 	load := startLoad(t, deployment, instance.API)
 
@@ -127,7 +127,7 @@ func TestPushesResumeAfterRedisOutage(t *testing.T) {
 }
 
 func TestPushIsRetriedAfterGatewayOutage(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance, gateway := startInstanceWithGateway(t, deployment)
 	load := startLoad(t, deployment, instance.API)
 
@@ -143,7 +143,7 @@ func TestPushIsRetriedAfterGatewayOutage(t *testing.T) {
 // The release binary accepts no SMTP server without a trusted certificate, so this test uses the
 // in-process server.
 func TestSignInMailResumesAfterSMTPOutage(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	load := startLoad(t, deployment, deployment.DevAPI)
 	request := object{"email": "amina@example.com"}
 
@@ -158,7 +158,7 @@ func TestSignInMailResumesAfterSMTPOutage(t *testing.T) {
 }
 
 func TestGroupPhotoSurvivesBucketOutage(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	instance, user := deployment.StartInstance(releaseBinary), createUser(t, deployment)
 	receipt, err := deployment.Dev.Store.IssueReceipt(fakestore.Order{StoreAccount: "owner", PlanID: "yearly"},
 		deployment.Dev.Clock.Now())

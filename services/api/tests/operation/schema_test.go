@@ -42,7 +42,7 @@ func TestConcurrentMigrateCommandsApplyEachMigrationOnce(t *testing.T) {
 }
 
 func TestServeRefusesOutdatedSchema(t *testing.T) {
-	deployment := deploy(t)
+	deployment := startDeployment(t)
 	runSQL(deployment.Postgres,
 		"DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)")
 

@@ -74,7 +74,7 @@ export function createLock({ services, storage, journey, userId }) {
   }
 
   /** The two halves run in parallel, because a permission check can take seconds on iOS. */
-  async function refresh() {
+  async function refreshLock() {
     await settings.load();
     await Promise.all([applyInBackground(), readNativeState().catch(handleReadError)]);
   }
@@ -88,15 +88,15 @@ export function createLock({ services, storage, journey, userId }) {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    refresh,
+    refresh: refreshLock,
 
     async start() {
       unsubscribe = joinUnsubscribes(
         journey.subscribe(handleJourneyChange),
-        subscribeToForeground(appState, refresh),
+        subscribeToForeground(appState, refreshLock),
         subscribeToLanguageChange(i18n, applyInBackground),
       );
-      await refresh();
+      await refreshLock();
     },
 
     stop() {

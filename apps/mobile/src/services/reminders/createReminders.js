@@ -28,7 +28,7 @@ export function createReminders({ services, client, userId, storage, journey }) 
     createNotificationPlan(record.getState().settings, journey.getState(), clock.now());
 
   /** Until the settings and the journey are known, the earlier launch's notifications stay. */
-  function schedule() {
+  function scheduleReminders() {
     plannedJourney = journey.getState();
     const isKnown = record.getState()?.settings && plannedJourney.status === 'ready';
     if (isKnown && auth.getState().userId === userId) reminderScheduler.followPlan(getPlan);
@@ -36,17 +36,18 @@ export function createReminders({ services, client, userId, storage, journey }) 
 
   /** Runs on every tap, so it only compares. */
   function handleJourneyChange(state) {
-    if (PLAN_INPUT_FIELDS.some((field) => state[field] !== plannedJourney[field])) schedule();
+    if (PLAN_INPUT_FIELDS.some((field) => state[field] !== plannedJourney[field]))
+      scheduleReminders();
   }
 
   function handleRecordChange({ settings, isDirty }) {
     const hasNewSettings = settings !== store.getState().settings;
     store.setState({ settings, isDirty });
-    if (hasNewSettings) schedule();
+    if (hasNewSettings) scheduleReminders();
   }
 
   function handleForeground() {
-    schedule();
+    scheduleReminders();
     syncLoop.runNow();
   }
 
@@ -98,7 +99,7 @@ export function createReminders({ services, client, userId, storage, journey }) 
       isRunning = true;
       syncLoop.resume();
       unsubscribe = joinUnsubscribes(
-        subscribeToLanguageChange(i18n, schedule),
+        subscribeToLanguageChange(i18n, scheduleReminders),
         record.subscribe(handleRecordChange),
         journey.subscribe(handleJourneyChange),
         subscribeToForeground(appState, handleForeground),

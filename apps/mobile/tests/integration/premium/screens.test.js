@@ -6,7 +6,7 @@ import { installFakeTimers } from '../../support/fakeClock';
 import { createFakeNativeLock } from '../../support/fakeNativeLock';
 import { createFakeStore, RECEIPTS_URL } from '../../support/fakeStore';
 import { respondWithApiError } from '../../support/fakeTransport';
-import { pressLabel } from '../../support/pressControl';
+import { pressLabel, pressText } from '../../support/pressControl';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 installFakeTimers('2027-03-05T09:00:00Z');
@@ -16,38 +16,33 @@ const PREMIUM_USER = {
 };
 const GRANTED = [{ name: 'screenTime', isGranted: true }];
 
-async function press(text) {
-  fireEvent.press(screen.getByText(text));
-  await settleApp();
-}
-
 async function openSettings({ userOptions, adapters } = {}) {
   const { billing, user, responses } = createFakeStore(userOptions);
   const app = await renderApp({ user, responses, adapters: { billing, ...adapters } });
-  await press('Settings');
+  await pressText('Settings');
   return { ...app, billing };
 }
 
 async function openAppLock(lockOptions) {
   const appLock = createFakeNativeLock(lockOptions);
   const app = await openSettings({ userOptions: PREMIUM_USER, adapters: { appLock } });
-  await press('App Lock');
+  await pressText('App Lock');
   return { ...app, appLock };
 }
 
 describe('Paywall', () => {
   test('states the trial, price and renewal of the selected plan', async () => {
     await openSettings();
-    await press('Sahar Premium');
-    await press('Monthly');
+    await pressText('Sahar Premium');
+    await pressText('Monthly');
     expect(screen.getByText(/Free for 7 days, then .\$2\.99. a month\. Renews/)).toBeOnTheScreen();
   });
 
   test('buys the selected plan', async () => {
     const { billing } = await openSettings();
-    await press('Sahar Premium');
-    await press('Monthly');
-    await press('Start 7-day free trial');
+    await pressText('Sahar Premium');
+    await pressText('Monthly');
+    await pressText('Start 7-day free trial');
     expect(billing.purchase).toHaveBeenCalledWith('monthly');
   });
 
@@ -60,38 +55,38 @@ describe('Paywall', () => {
   ])('explains a purchase that ends as %s', async (code, message) => {
     const { billing } = await openSettings();
     billing.purchase.mockRejectedValue(new BillingError(code));
-    await press('Sahar Premium');
-    await press('Start 7-day free trial');
+    await pressText('Sahar Premium');
+    await pressText('Start 7-day free trial');
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
   test('explains a receipt that the server refuses', async () => {
     const { transport } = await openSettings();
     transport.inject(RECEIPTS_URL, respondWithApiError(400, 'invalid_receipt'));
-    await press('Sahar Premium');
-    await press('Start 7-day free trial');
+    await pressText('Sahar Premium');
+    await pressText('Start 7-day free trial');
     expect(screen.getByText('We couldn’t confirm that purchase.')).toBeOnTheScreen();
   });
 
   test('offers no second purchase while one is unconfirmed', async () => {
     const { transport } = await openSettings();
     transport.inject(RECEIPTS_URL, respondWithApiError(503, 'unavailable'));
-    await press('Sahar Premium');
-    await press('Start 7-day free trial');
+    await pressText('Sahar Premium');
+    await pressText('Start 7-day free trial');
     expect(screen.queryByText('Start 7-day free trial')).toBeNull();
   });
 
   test('says when the store is unavailable', async () => {
     const { billing } = await openSettings();
     billing.getPlans.mockRejectedValue(new BillingError('unavailable'));
-    await press('Sahar Premium');
+    await pressText('Sahar Premium');
     expect(screen.getByText('The store is unavailable')).toBeOnTheScreen();
   });
 
   test('opens this platform’s subscription page for a subscriber', async () => {
     const { services } = await openSettings({ userOptions: PREMIUM_USER });
-    await press('Active until April 5, 2027');
-    await press('Manage subscription');
+    await pressText('Active until April 5, 2027');
+    await pressText('Manage subscription');
     const expectedHost = { ios: 'apps.apple.com', android: 'play.google.com' }[Platform.OS];
     expect(services.links.opened).toEqual([expect.stringContaining(`https://${expectedHost}/`)]);
   });
@@ -100,9 +95,9 @@ describe('Paywall', () => {
 describe('App Lock', () => {
   test('continues to the permission after a purchase', async () => {
     await openSettings();
-    await press('App Lock');
-    await press('See Premium');
-    await press('Start 7-day free trial');
+    await pressText('App Lock');
+    await pressText('See Premium');
+    await pressText('Start 7-day free trial');
     expect(screen.getByText('Screen Time')).toBeOnTheScreen();
   });
 
@@ -114,8 +109,8 @@ describe('App Lock', () => {
 
   test('links to Settings after a refusal', async () => {
     const { services } = await openAppLock();
-    await press('Continue');
-    await press('Open Settings');
+    await pressText('Continue');
+    await pressText('Open Settings');
     expect(services.links.opened).toEqual(['system-settings']);
   });
 
@@ -125,7 +120,7 @@ describe('App Lock', () => {
       { name: 'overlay', isGranted: false },
     ];
     const { appLock } = await openAppLock({ permissions });
-    await press('Allow display in Settings');
+    await pressText('Allow display in Settings');
     expect(appLock.requestPermission).toHaveBeenCalledWith('overlay');
   });
 
@@ -135,7 +130,7 @@ describe('App Lock', () => {
   ])('explains the picker result %s', async (result, message) => {
     const { appLock } = await openAppLock({ permissions: GRANTED });
     appLock.pickApps.mockResolvedValue(result);
-    await press('Choose apps');
+    await pressText('Choose apps');
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
@@ -151,8 +146,8 @@ describe('App Lock', () => {
     const appLock = createFakeNativeLock();
     appLock.getPermissions.mockRejectedValueOnce(new Error('native failure'));
     await openSettings({ userOptions: PREMIUM_USER, adapters: { appLock } });
-    await press('App Lock');
-    await press('Try again');
+    await pressText('App Lock');
+    await pressText('Try again');
     expect(screen.getByText('Screen Time')).toBeOnTheScreen();
   });
 });
@@ -167,7 +162,7 @@ describe('after Premium expires', () => {
     });
     const premiumPeriods = [{ startsAt: 0, endsAt: Date.now() + 60_000 }];
     await openSettings({ userOptions: { premiumPeriods, counts }, adapters: { appLock } });
-    await press('App Lock');
+    await pressText('App Lock');
     fireEvent(screen.getByLabelText('Lock until my goal'), 'valueChange', isLockEnabled);
     await settleApp();
     await pressLabel('Back');

@@ -1,6 +1,6 @@
-import { getMoment } from '../../src/domain/moments';
-import { createJourneyState } from '../support/createJourneyState';
-import { listCompletedCounts } from '../support/fakeJourney';
+import { getMoment } from '../../../src/domain/moments';
+import { createJourneyState } from '../../support/createJourneyState';
+import { listCompletedCounts } from '../../support/fakeJourney';
 
 /** Returns the state after `dayCount` completed days followed by `laterCounts`. */
 const createState = (dayCount, laterCounts, options) =>

@@ -1,9 +1,9 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { ServicesContext } from '../../src/context/ServicesContext';
-import { ToastContext } from '../../src/context/ToastContext';
-import { useOpenUrl } from '../../src/hooks/useOpenUrl';
-import { i18n } from '../../src/locales/i18n';
+import { ServicesContext } from '../../../src/context/ServicesContext';
+import { ToastContext } from '../../../src/context/ToastContext';
+import { useOpenUrl } from '../../../src/hooks/useOpenUrl';
+import { i18n } from '../../../src/locales/i18n';
 
 test('a URL that no app can open shows a toast', async () => {
   const showToast = jest.fn();

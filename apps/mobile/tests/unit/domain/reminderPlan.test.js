@@ -1,5 +1,5 @@
-import { planReminders, setReminderTime } from '../../src/domain/reminders';
-import { areTimeZonesEquivalent } from '../../src/domain/timeZoneComparison';
+import { planReminders, setReminderTime } from '../../../src/domain/reminders';
+import { areTimeZonesEquivalent } from '../../../src/domain/timeZoneComparison';
 
 const NOON = '2027-03-05T12:00:00Z';
 const createReminders = (times) => times.map((time) => ({ time, enabled: true }));

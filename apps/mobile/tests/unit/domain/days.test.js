@@ -1,6 +1,6 @@
-import { getDay, getPeriodIndex, getPeriodRange, listLatestDays } from '../../src/domain/days';
-import { createJourneyState } from '../support/createJourneyState';
-import { listCompletedCounts } from '../support/fakeJourney';
+import { getDay, getPeriodIndex, getPeriodRange, listLatestDays } from '../../../src/domain/days';
+import { createJourneyState } from '../../support/createJourneyState';
+import { listCompletedCounts } from '../../support/fakeJourney';
 
 const dayThirty = createJourneyState([...listCompletedCounts(29), 7]);
 const staleHistory = Array.from({ length: 30 }, () => ({ count: 1, status: 'missed' }));

@@ -1,7 +1,7 @@
-import { createRealtime } from '../../src/services/createRealtime';
-import { advanceTime, installFakeTimers } from '../support/fakeClock';
-import { createFakeConditions } from '../support/fakeSignal';
-import { createFakeWebSockets } from '../support/fakeWebSocket';
+import { createRealtime } from '../../../src/services/createRealtime';
+import { advanceTime, installFakeTimers } from '../../support/fakeClock';
+import { createFakeConditions } from '../../support/fakeSignal';
+import { createFakeWebSockets } from '../../support/fakeWebSocket';
 
 installFakeTimers('2027-03-05T09:00:00Z');
 

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useAction } from '../../src/hooks/useAction';
+import { useAction } from '../../../src/hooks/useAction';
 
 test('two calls before the next render run the action once', async () => {
   const action = jest.fn();

@@ -1,4 +1,4 @@
-import { getTimeZoneLabel, searchTimeZones } from '../../src/locales/timeZones';
+import { getTimeZoneLabel, searchTimeZones } from '../../../src/locales/timeZones';
 
 test.each([
   ['new york', 'America/New_York'],

@@ -1,6 +1,6 @@
-import { createPushRegistration } from '../../src/services/createPushRegistration';
-import { advanceTime, installFakeTimers } from '../support/fakeClock';
-import { createFakeConditions } from '../support/fakeSignal';
+import { createPushRegistration } from '../../../src/services/createPushRegistration';
+import { advanceTime, installFakeTimers } from '../../support/fakeClock';
+import { createFakeConditions } from '../../support/fakeSignal';
 
 installFakeTimers('2027-03-05T09:00:00Z');
 

@@ -1,8 +1,8 @@
-import { createFakeNotifications } from '../../dev/preview/fakeNotifications';
-import { createStore } from '../../src/services/createStore';
-import { createReminderScheduler } from '../../src/services/reminders/createReminderScheduler';
-import { advanceTime, createFakeClock, installFakeTimers } from '../support/fakeClock';
-import { createFakeStorage } from '../support/fakeStorage';
+import { createFakeNotifications } from '../../../dev/preview/fakeNotifications';
+import { createStore } from '../../../src/services/createStore';
+import { createReminderScheduler } from '../../../src/services/reminders/createReminderScheduler';
+import { advanceTime, createFakeClock, installFakeTimers } from '../../support/fakeClock';
+import { createFakeStorage } from '../../support/fakeStorage';
 
 installFakeTimers('2027-03-05T09:00:00Z');
 

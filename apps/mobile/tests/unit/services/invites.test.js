@@ -1,8 +1,8 @@
-import { createFakeLinks } from '../../dev/preview/fakeLinks';
-import { formatInviteCode, parseInviteInput, parseInviteLink } from '../../src/domain/invites';
-import { createInvites } from '../../src/services/createInvites';
-import { advanceTime, installFakeTimers } from '../support/fakeClock';
-import { createFakeStorage } from '../support/fakeStorage';
+import { createFakeLinks } from '../../../dev/preview/fakeLinks';
+import { formatInviteCode, parseInviteInput, parseInviteLink } from '../../../src/domain/invites';
+import { createInvites } from '../../../src/services/createInvites';
+import { advanceTime, installFakeTimers } from '../../support/fakeClock';
+import { createFakeStorage } from '../../support/fakeStorage';
 
 installFakeTimers('2027-03-05T09:00:00Z');
 

@@ -1,4 +1,4 @@
-import { getNameLength, parseSignInCode } from '../../src/domain/typedInput';
+import { getNameLength, parseSignInCode } from '../../../src/domain/typedInput';
 
 test.each([
   ['spaces', ' 482 913 '],

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 
-import { useScrollToFocusedInput } from '../../src/hooks/useScrollToFocusedInput';
+import { useScrollToFocusedInput } from '../../../src/hooks/useScrollToFocusedInput';
 
 const INPUT_HEIGHT = 56;
 const VIEWPORT_HEIGHT = 200;

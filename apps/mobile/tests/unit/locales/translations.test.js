@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { i18n, LANGUAGES } from '../../src/locales/i18n';
+import { i18n, LANGUAGES } from '../../../src/locales/i18n';
 
-const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
+const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../src');
 const ERROR_CODES_PATH = path.resolve(
   __dirname,
-  '../../../../services/api/internal/apperr/apperr.go',
+  '../../../../../services/api/internal/apperr/apperr.go',
 );
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

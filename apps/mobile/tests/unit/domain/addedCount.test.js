@@ -1,4 +1,4 @@
-import { parseAddedCount } from '../../src/domain/addedCount';
+import { parseAddedCount } from '../../../src/domain/addedCount';
 
 test.each([
   ['33', 33],

@@ -1,6 +1,6 @@
-import { createClient } from '../../src/api/client';
-import { fetchGroupPhoto, uploadGroupPhoto } from '../../src/api/groupPhoto';
-import { settleResponse } from '../support/fakeTransport';
+import { createClient } from '../../../src/api/client';
+import { fetchGroupPhoto, uploadGroupPhoto } from '../../../src/api/groupPhoto';
+import { settleResponse } from '../../support/fakeTransport';
 
 const JPEG_HEADER = { bytes: [0xff, 0xd8, 0xff, 0xe0], base64: '/9j/4A==' };
 
