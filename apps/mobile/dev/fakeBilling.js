@@ -67,7 +67,7 @@ export function createFakeBilling(adapters, returnToForeground) {
     return getPeriod()?.entitlement ?? null;
   }
 
-  async function purchase(planId) {
+  async function purchasePlan(planId) {
     const { behavior } = state.getState();
     if (await applyDueRenewals()) throw new BillingError('alreadyOwned');
     if (behavior === 'pending') await state.update({ pendingPlanId: planId });
@@ -108,7 +108,7 @@ export function createFakeBilling(adapters, returnToForeground) {
     await issuePeriod({ planId, purchasedAt, inTrial, expiresAt: await fetchStoreTime() }, false);
   }
 
-  async function renew() {
+  async function renewSubscription() {
     if (await applyDueRenewals()) await state.update({ willRenew: true });
     else await startSubscription(getPeriod().entitlement.productId);
   }
@@ -117,7 +117,7 @@ export function createFakeBilling(adapters, returnToForeground) {
     /** @type {import('../src/services/adapters/billing').Billing} */
     billing: {
       getPlans: wrapStoreCall(getPlans),
-      purchase: wrapStoreCall(purchase),
+      purchase: wrapStoreCall(purchasePlan),
       restore: wrapStoreCall(getEntitlement),
       getEntitlement: wrapStoreCall(getEntitlement),
     },
@@ -125,7 +125,7 @@ export function createFakeBilling(adapters, returnToForeground) {
     approvePending: wrapExternalChange(() => startSubscription(state.getState().pendingPlanId)),
     cancelRenewal: wrapExternalChange(() => state.update({ willRenew: false })),
     expireNow: wrapExternalChange(expireNow),
-    renew: wrapExternalChange(renew),
+    renew: wrapExternalChange(renewSubscription),
     switchAccount: wrapExternalChange(() => state.update(NEW_ACCOUNT)),
   };
 }

@@ -10,7 +10,7 @@ export function useAction(action) {
   // Two calls can arrive before the render that updates `isPending`.
   const isRunning = useRef(false);
 
-  async function run(...actionArguments) {
+  async function runAction(...actionArguments) {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -25,5 +25,5 @@ export function useAction(action) {
     }
   }
 
-  return { run, reset: () => setError(null), isPending, error };
+  return { run: runAction, reset: () => setError(null), isPending, error };
 }

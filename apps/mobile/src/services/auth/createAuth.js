@@ -124,7 +124,7 @@ export function createAuth(services) {
     return { ...stored, refreshToken: credentials?.refreshToken, isTokenAbsent };
   }
 
-  async function restore() {
+  async function restoreAuthState() {
     const stored = await runExclusive(restoreSession);
     if (store.getState().status !== 'restoring') return;
     if (stored) {
@@ -164,7 +164,7 @@ export function createAuth(services) {
     client,
     getState: store.getState,
     subscribe: store.subscribe,
-    restore,
+    restore: restoreAuthState,
     startSession,
     completeOnboarding,
     signOut,

@@ -121,7 +121,7 @@ export function createJourney({ services, client, userId }) {
   }
 
   /** Uploads the queue and refreshes the snapshot. A failure sets `syncProblem`; it never rejects. */
-  async function sync() {
+  async function syncJourney() {
     refreshStaleView();
     await syncLoop.runNow();
   }
@@ -145,7 +145,7 @@ export function createJourney({ services, client, userId }) {
   return {
     getState,
     subscribe,
-    sync,
+    sync: syncJourney,
 
     /** Resolves true once every tap is stored, or false if a write failed. */
     flushWrites: writeQueue.flush,
@@ -158,11 +158,11 @@ export function createJourney({ services, client, userId }) {
       writeQueue.resumeRetries();
       unsubscribe = joinUnsubscribes(
         network.subscribe(handleNetworkChange),
-        appState.subscribe(sync),
+        appState.subscribe(syncJourney),
       );
       await loadOnce().catch(handleSyncError);
       scheduleClockCheck();
-      sync();
+      syncJourney();
     },
 
     /** Resolves when pending writes have finished. A response that arrives later is ignored. */
@@ -188,7 +188,7 @@ export function createJourney({ services, client, userId }) {
       const didCompleteGoal = previousCount < goal && count >= goal;
       if (count > previousCount) replica.queue.addEntry(today, count - previousCount);
       showCount(count);
-      if (didCompleteGoal) sync();
+      if (didCompleteGoal) syncJourney();
       return { count, goal, didCompleteGoal };
     },
 
@@ -205,7 +205,7 @@ export function createJourney({ services, client, userId }) {
     async loadHistory() {
       assertReady();
       return replica.loadHistory().catch((error) => {
-        sync();
+        syncJourney();
         throw error;
       });
     },
