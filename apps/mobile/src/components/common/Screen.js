@@ -20,10 +20,9 @@ const MAX_FIXED_FOOTER_HEIGHT_RATIO = 0.25;
 
 /**
  * A screen's frame: a fixed header and footer around content that scrolls, clear of the system
- * bars and the keyboard. Set `isScrollable={false}` when the child is itself a list.
- * A footer that large text makes too tall scrolls with the content.
+ * bars and the keyboard. A footer that large text makes too tall scrolls with the content.
  */
-export function Screen({ header, footer, isScrollable = true, onRefresh, isRefreshing, children }) {
+export function Screen({ header, footer, onRefresh, isRefreshing, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -31,7 +30,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, isRefre
   const isLargeText = useIsLargeText();
   const maxFixedFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_HEIGHT_RATIO;
   const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterInline = isScrollable && isLargeText && footerHeight > maxFixedFooterHeight;
+  const isFooterInline = isLargeText && footerHeight > maxFixedFooterHeight;
   const footerView = footer && (
     <View
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -53,19 +52,15 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, isRefre
     <ScreenBackground>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
-        {isScrollable ? (
-          <ScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            {...scrollProps}
-          >
-            {children}
-            {isFooterInline && footerView}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          {...scrollProps}
+        >
+          {children}
+          {isFooterInline && footerView}
+        </ScrollView>
         {!isFooterInline && footerView}
       </KeyboardAvoidingView>
       {!isAboveTabBar && <View style={{ height: insets.bottom }} />}
