@@ -10,7 +10,7 @@ export const NUDGES_KEY = ['nudges'];
 export function useUnseenNudges() {
   const { client } = useUser();
   const today = useJourney((journey) => journey.today);
-  const isCompleted = useJourney((journey) => journey.count >= journey.goal);
+  const isCompleted = useJourney((journey) => journey.isCompleted);
   const { data } = useQuery({
     queryKey: [...NUDGES_KEY, today],
     queryFn: () => fetchUnseenNudges(client),

@@ -2,16 +2,15 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
-import { useToast } from '../context/ToastContext';
 import { useUser } from '../context/UserContext';
 import { isKnownTimeZone } from '../domain/calendar';
 import { areTimeZonesEquivalent } from '../domain/timeZoneComparison';
-import { getErrorMessage } from '../locales/errorMessage';
 import { getTimeZoneLabel } from '../locales/timeZones';
 import { createTimeZoneOfferRecord } from '../services/timeZoneOfferRecord';
 import { useUpdateAccount } from './useAccount';
 import { useIsOnline } from './useIsOnline';
 import { useJourney } from './useJourney';
+import { useOutcomeToast } from './useOutcomeToast';
 import { useStore } from './useStore';
 
 /** Returns the zone that the user chose last, which may not be in force yet. */
@@ -22,19 +21,14 @@ export function useChosenTimeZone() {
 /** Returns `changeTimeZone(timeZone)`, which tells its outcome in a toast, and `isPending`. */
 export function useChangeTimeZone() {
   const { t, i18n } = useTranslation();
-  const showToast = useToast();
+  const showOutcome = useOutcomeToast();
   const currentTimeZone = useJourney(({ calendar }) => calendar.timeZone);
   const { mutateAsync, isPending } = useUpdateAccount();
 
   async function changeTimeZone(timeZone) {
     const outcome = timeZone === currentTimeZone ? 'kept' : 'pending';
     const zone = getTimeZoneLabel(timeZone, i18n.language);
-    try {
-      await mutateAsync({ timeZone });
-      showToast(t(`settings.timeZone.${outcome}`, { zone }));
-    } catch (error) {
-      showToast(getErrorMessage(error));
-    }
+    await showOutcome(mutateAsync({ timeZone }), () => t(`settings.timeZone.${outcome}`, { zone }));
   }
 
   return { changeTimeZone, isPending };
