@@ -1,4 +1,4 @@
-import { createCompletedCounts, expect, test } from './support/fixtures';
+import { listCompletedCounts, expect, test } from './support/fixtures';
 
 const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 const toArabicDigits = (number) => String(number).replace(/\d/g, (digit) => ARABIC_DIGITS[digit]);
@@ -8,7 +8,7 @@ test.use({ locale: 'ar-SA' });
 
 /** Opens Journey on day 5, which is 5 March 2027. Day 3 was missed. */
 async function openJourney({ phone, server }) {
-  const counts = [...createCompletedCounts(4), 0].with(2, 7);
+  const counts = [...listCompletedCounts(4), 0].with(2, 7);
   await phone.signIn(await server.createUser({ counts }));
   await phone.openTab('journey');
   const cells = phone.page.getByTestId('day-cell');

@@ -1,4 +1,4 @@
-import { createCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
+import { listCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
 import {
   createFriend,
   getRow,
@@ -30,7 +30,7 @@ test('acceptance check 6: A enters the code of B, B accepts, and each sees the p
   const amina = await server.createUser({ counts: [12] });
   const bilal = await server.createUser({
     displayName: 'Bilal',
-    counts: [...createCompletedCounts(2), 7],
+    counts: [...listCompletedCounts(2), 7],
   });
   const [aminaPhone, bilalPhone] = [await openPhone(), await openPhone()];
   await signInAtTab(aminaPhone, amina, 'circle');

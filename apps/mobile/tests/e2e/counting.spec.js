@@ -1,4 +1,4 @@
-import { createCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
+import { listCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
 
 const MIDNIGHT = Date.parse('2027-03-06T00:00:00Z');
 
@@ -40,7 +40,7 @@ test('acceptance check 3: 40 offline taps reach the server within 15 s', async (
 });
 
 test('acceptance check 4: a freeze keeps a streak of 8', async ({ phone, server }) => {
-  const user = await server.createUser({ counts: [...createCompletedCounts(8), 0] });
+  const user = await server.createUser({ counts: [...listCompletedCounts(8), 0] });
   await phone.signIn(user);
   await expect(phone.getLabelled('1 freeze')).toBeVisible();
   await phone.setClocks(MIDNIGHT);
@@ -55,7 +55,7 @@ test('acceptance check 5: a missed day without a freeze ends a streak of 8', asy
   server,
 }) => {
   // Day 8 uses the freeze that days 1 to 7 earned, and day 9 brings the streak to 8.
-  const counts = [...createCompletedCounts(9).with(7, 0), 0];
+  const counts = [...listCompletedCounts(9).with(7, 0), 0];
   const user = await server.createUser({ counts });
   await phone.signIn(user);
   await expect(phone.getLabelled('Streak: 8 days')).toBeVisible();
@@ -102,7 +102,7 @@ test('a goal completed offline and uploaded three days later returns its freeze'
   phone,
   server,
 }) => {
-  const user = await server.createUser({ counts: [...createCompletedCounts(7), 49] });
+  const user = await server.createUser({ counts: [...listCompletedCounts(7), 49] });
   await phone.signIn(user);
   await phone.setClocks(Date.parse('2027-03-05T23:00:00Z'));
   await phone.setOffline(true);

@@ -1,4 +1,4 @@
-import { createCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
+import { listCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
 
 const getCell = (phone, journeyDay) => phone.page.getByTestId('day-cell').nth(journeyDay - 1);
 const getNotice = (phone) => phone.page.getByTestId('notice');
@@ -11,7 +11,7 @@ async function addCount(phone, text) {
 
 test.describe('Journey', () => {
   test('shows old days and unsent taps after an offline launch', async ({ phone, server }) => {
-    await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(39), 0] }));
+    await phone.signIn(await server.createUser({ counts: [...listCompletedCounts(39), 0] }));
     await phone.setOffline(true);
     await phone.tap(3);
     await phone.relaunch();
@@ -22,7 +22,7 @@ test.describe('Journey', () => {
   });
 
   test('reaches day 1 from ten years on, and returns to today', async ({ phone, server }) => {
-    await phone.signIn(await server.createUser({ counts: createCompletedCounts(3650) }));
+    await phone.signIn(await server.createUser({ counts: listCompletedCounts(3650) }));
     await phone.openTab('journey');
     await phone.page.getByTestId('period').click();
     const firstPeriod = phone.page.getByRole('radio', { name: /The first 66 days/ });
@@ -49,7 +49,7 @@ test.describe('moments', () => {
       }) => {
         const phone = await openPhone({ viewport });
         await phone.setPreferences({ language });
-        await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(6), 44] }));
+        await phone.signIn(await server.createUser({ counts: [...listCompletedCounts(6), 44] }));
         const expectedBox = await phone.counter.boundingBox();
         await phone.tap();
         await expect(getNotice(phone)).toBeVisible();
@@ -59,7 +59,7 @@ test.describe('moments', () => {
   }
 
   test('a dismissed one stays dismissed after a relaunch', async ({ phone, server }) => {
-    await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(14), 0] }));
+    await phone.signIn(await server.createUser({ counts: [...listCompletedCounts(14), 0] }));
     await phone.getButton('Dismiss').click();
     await phone.relaunch();
     await expect(phone.count).toHaveText('0');
@@ -67,7 +67,7 @@ test.describe('moments', () => {
   });
 
   test('a return after missed days is welcomed', async ({ phone, server }) => {
-    await phone.signIn(await server.createUser({ counts: createCompletedCounts(3) }));
+    await phone.signIn(await server.createUser({ counts: listCompletedCounts(3) }));
     await phone.setClocks(START_INSTANT + 4 * DAY_MS);
     await expect(getNotice(phone)).toContainText('Welcome back');
   });

@@ -1,4 +1,4 @@
-import { createCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
+import { listCompletedCounts, DAY_MS, expect, START_INSTANT, test } from './support/fixtures';
 import {
   configureStore,
   controlStore,
@@ -183,7 +183,7 @@ test.describe('after Premium has expired', () => {
 });
 
 test.describe('one tap before the 14th consecutive completed day', () => {
-  const counts = createCompletedCounts(14).with(13, createCompletedCounts(14)[13] - 1);
+  const counts = listCompletedCounts(14).with(13, listCompletedCounts(14)[13] - 1);
 
   test('a free user stays at one freeze', async ({ phone, server }) => {
     await signInNewUser(phone, server, { counts });

@@ -1,8 +1,8 @@
-import { createCompletedCounts, DAY_MS, START_INSTANT } from '../e2e/support/fixtures';
+import { listCompletedCounts, DAY_MS, START_INSTANT } from '../e2e/support/fixtures';
 import { defineScenes } from './defineScenes';
 
 defineScenes('Home', async ({ phone, server, capture }) => {
-  const counts = [...createCompletedCounts(22), 63].with(18, 12);
+  const counts = [...listCompletedCounts(22), 63].with(18, 12);
   await phone.signIn(await server.createUser({ counts }));
   await phone.tap();
   await capture('home');
@@ -33,7 +33,7 @@ defineScenes('Home without a journey', async ({ phone, server, capture }) => {
 });
 
 defineScenes('Home sheets and Focus', async ({ phone, server, capture }) => {
-  await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(4), 12] }));
+  await phone.signIn(await server.createUser({ counts: [...listCompletedCounts(4), 12] }));
   await phone.page.getByTestId('streak-chip').click();
   await capture('home-streak');
   await phone.getButton(phone.t('common.close')).click();
@@ -53,7 +53,7 @@ defineScenes('Home sheets and Focus', async ({ phone, server, capture }) => {
 });
 
 defineScenes('Home moments', async ({ phone, server, capture }) => {
-  await phone.signIn(await server.createUser({ counts: [...createCompletedCounts(6), 44] }));
+  await phone.signIn(await server.createUser({ counts: [...listCompletedCounts(6), 44] }));
   await phone.tap();
   await capture('home-freeze-earned');
 
@@ -77,7 +77,7 @@ defineScenes('Home with a notice that has an action', async ({ phone, server, ca
 });
 
 defineScenes('Home on day 66', async ({ phone, server, capture }) => {
-  await phone.signIn(await server.createUser({ counts: createCompletedCounts(66) }));
+  await phone.signIn(await server.createUser({ counts: listCompletedCounts(66) }));
   await capture('home-day-66');
 });
 

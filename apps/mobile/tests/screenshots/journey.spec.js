@@ -1,9 +1,9 @@
-import { createCompletedCounts } from '../e2e/support/fixtures';
+import { listCompletedCounts } from '../e2e/support/fixtures';
 import { defineScenes } from './defineScenes';
 
 /** Returns completed counts that vary above their goals, as a real history does. */
 const createVariedCounts = (dayCount) =>
-  createCompletedCounts(dayCount).map((count, index) => count + ((index * 7) % 5) * 4);
+  listCompletedCounts(dayCount).map((count, index) => count + ((index * 7) % 5) * 4);
 
 async function openJourney({ phone, server }, counts) {
   await phone.signIn(await server.createUser({ counts }));

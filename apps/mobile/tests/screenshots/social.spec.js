@@ -1,4 +1,4 @@
-import { createCompletedCounts } from '../e2e/support/fixtures';
+import { listCompletedCounts } from '../e2e/support/fixtures';
 import {
   chooseGroupPhoto,
   createFriend,
@@ -17,7 +17,7 @@ const LONGEST_NAME = 'Abdurrahman ibn Muhammad Ansar';
 const LONGEST_GROUP_NAME = 'حلقة الفجر في مسجد عمر بن الخطاب الكبير';
 const OTHER_LONGEST_GROUP_NAMES = ['Wolverhampton Central Mosque Fajr Circle', '🌙'.repeat(40)];
 
-const createCounts = (streak, count) => [...createCompletedCounts(streak), count];
+const createCounts = (streak, count) => [...listCompletedCounts(streak), count];
 const pressButton = (phone, key) => phone.getButton(phone.t(key)).last().click();
 const waitForText = (phone, key) => phone.getText(phone.t(key)).first().waitFor();
 
@@ -26,7 +26,7 @@ async function populateCircle(server, user) {
   const bilal = await addFriend('Bilal', createCounts(9, 30));
   const hana = await addFriend('Hana', createCounts(4, 0));
   await addFriend('Idris', createCounts(71, 180));
-  await addFriend('Maryam', createCompletedCounts(33));
+  await addFriend('Maryam', listCompletedCounts(33));
   const yusuf = await addFriend('يوسف', createCounts(9, 70));
   await server.requestAs(yusuf, 'PATCH', '/account', { sharing: 'doneOnly' });
   await server.requestAs(user, 'POST', '/nudges', { toUserId: hana.id });

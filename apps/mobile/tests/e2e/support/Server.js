@@ -2,17 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { create } from 'axios';
 
-import { getGoal } from '../../../src/domain/goal';
+export { listCompletedCounts } from '../../support/fakeJourney';
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 /** Every test starts at this instant, a Friday. */
 export const START_INSTANT = Date.parse('2027-03-05T09:00:00Z');
-
-/** Returns the counts of `dayCount` days from day 1, each exactly at its goal. */
-export function createCompletedCounts(dayCount) {
-  return Array.from({ length: dayCount }, (_, index) => getGoal(index + 1));
-}
 
 export function createEmail() {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
